@@ -1,0 +1,9 @@
+from datetime import datetime
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.seed.coaches import SeededTeams
+
+
+async def seed_challenges(session: AsyncSession, teams: SeededTeams, now: datetime) -> None:
+    pass

@@ -1,0 +1,304 @@
+"""Create initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "coaches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("first_name", sa.Text(), nullable=False),
+        sa.Column("last_name", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column(
+            "region",
+            sa.Enum(
+                "auvergne_rhone_alpes",
+                "bourgogne_franche_comte",
+                "bretagne",
+                "centre_val_de_loire",
+                "corse",
+                "grand_est",
+                "guadeloupe",
+                "guyane",
+                "hauts_de_france",
+                "ile_de_france",
+                "la_reunion",
+                "martinique",
+                "mayotte",
+                "normandie",
+                "nouvelle_aquitaine",
+                "occitanie",
+                "pays_de_la_loire",
+                "provence_alpes_cote_d_azur",
+                name="region",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "language",
+            sa.Enum("fr", "en", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("avatar_url", sa.Text(), nullable=True),
+        sa.Column("push_token", sa.Text(), nullable=True),
+        sa.Column("notify_new_coach", sa.Boolean(), nullable=False),
+        sa.Column("notify_new_match", sa.Boolean(), nullable=False),
+        sa.Column("notify_by_mail", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_coaches")),
+        sa.UniqueConstraint("email", name=op.f("uq_coaches_email")),
+        sa.UniqueConstraint("push_token", name=op.f("uq_coaches_push_token")),
+    )
+    op.create_index(op.f("ix_coaches_region"), "coaches", ["region"], unique=False)
+    op.create_table(
+        "outbox_jobs",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_jobs")),
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("hit_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_distinct_coaches")),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"], ["coaches.id"], name=op.f("fk_blocks_blocked_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_id"], ["coaches.id"], name=op.f("fk_blocks_blocker_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "link_tokens",
+        sa.Column("nonce_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("coach_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["coach_id"], ["coaches.id"], name=op.f("fk_link_tokens_coach_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("nonce_hash", name=op.f("pk_link_tokens")),
+    )
+    op.create_index(op.f("ix_link_tokens_coach_id"), "link_tokens", ["coach_id"], unique=False)
+    op.create_table(
+        "session_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("coach_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["coach_id"],
+            ["coaches.id"],
+            name=op.f("fk_session_tokens_coach_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_session_tokens")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_session_tokens_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_session_tokens_coach_id"), "session_tokens", ["coach_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_session_tokens_expires_at"), "session_tokens", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "teams",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("coach_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("club", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column(
+            "sport",
+            sa.Enum("football", "futsal", "street", name="sport", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "U7",
+                "U8",
+                "U9",
+                "U10",
+                "U11",
+                "U12",
+                "U13",
+                "U14",
+                "U15",
+                "U16",
+                "U17",
+                "U18",
+                "U19",
+                "senior",
+                "veteran",
+                name="category",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "level",
+            sa.Enum(
+                "beginner",
+                "intermediate",
+                "advanced",
+                "elite",
+                name="level",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "region",
+            sa.Enum(
+                "auvergne_rhone_alpes",
+                "bourgogne_franche_comte",
+                "bretagne",
+                "centre_val_de_loire",
+                "corse",
+                "grand_est",
+                "guadeloupe",
+                "guyane",
+                "hauts_de_france",
+                "ile_de_france",
+                "la_reunion",
+                "martinique",
+                "mayotte",
+                "normandie",
+                "nouvelle_aquitaine",
+                "occitanie",
+                "pays_de_la_loire",
+                "provence_alpes_cote_d_azur",
+                name="region",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "kit_color",
+            sa.Enum(
+                "blue",
+                "sky",
+                "navy",
+                "green",
+                "yellow",
+                "orange",
+                "red",
+                "maroon",
+                "pink",
+                "purple",
+                "black",
+                "white",
+                name="kitcolor",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "gender",
+            sa.Enum("men", "women", "mixed", name="gender", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("players_per_side", sa.Integer(), nullable=True),
+        sa.Column("division", sa.Text(), nullable=True),
+        sa.Column("ground_address", sa.Text(), nullable=False),
+        sa.Column("ground_lat", sa.Double(), nullable=False),
+        sa.Column("ground_lng", sa.Double(), nullable=False),
+        sa.Column("ground_commune", sa.Text(), nullable=False),
+        sa.Column("ground_department_code", sa.Text(), nullable=False),
+        sa.Column(
+            "pref_days",
+            postgresql.ARRAY(
+                sa.Enum(
+                    "monday",
+                    "tuesday",
+                    "wednesday",
+                    "thursday",
+                    "friday",
+                    "saturday",
+                    "sunday",
+                    name="weekday",
+                    native_enum=False,
+                    length=40,
+                )
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "pref_side",
+            sa.Enum("home", "away", "either", name="sidepreference", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("pref_note", sa.Text(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["coach_id"], ["coaches.id"], name=op.f("fk_teams_coach_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_teams")),
+        sa.UniqueConstraint("coach_id", "client_id", name=op.f("uq_teams_coach_id_client_id")),
+    )
+    op.create_table(
+        "players",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.CheckConstraint("number BETWEEN 1 AND 99", name=op.f("ck_players_number_range")),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_players_team_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_players")),
+        sa.UniqueConstraint(
+            "team_id",
+            "number",
+            deferrable=True,
+            initially="DEFERRED",
+            name=op.f("uq_players_team_id_number"),
+        ),
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("players")
+    op.drop_table("teams")
+    op.drop_index(op.f("ix_session_tokens_expires_at"), table_name="session_tokens")
+    op.drop_index(op.f("ix_session_tokens_coach_id"), table_name="session_tokens")
+    op.drop_table("session_tokens")
+    op.drop_index(op.f("ix_link_tokens_coach_id"), table_name="link_tokens")
+    op.drop_table("link_tokens")
+    op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
+    op.drop_table("blocks")
+    op.drop_table("rate_limit_counters")
+    op.drop_table("outbox_jobs")
+    op.drop_index(op.f("ix_coaches_region"), table_name="coaches")
+    op.drop_table("coaches")

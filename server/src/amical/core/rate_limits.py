@@ -1,0 +1,82 @@
+"""Fixed-window rate limits, counted in PostgreSQL so that all API processes share them."""
+
+import hashlib
+import math
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+
+from sqlalchemy import case, delete, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Mapped, mapped_column
+
+from amical.core.context import AppContext
+from amical.core.database import Base
+from amical.core.errors import RateLimitedError
+
+
+class RateLimitCounter(Base):
+    __tablename__ = "rate_limit_counters"
+
+    key: Mapped[str] = mapped_column(primary_key=True)
+    hit_count: Mapped[int]
+    expires_at: Mapped[datetime]
+
+
+@dataclass(frozen=True)
+class RateLimit:
+    name: str
+    max_hits: int
+    window: timedelta
+
+    def build_key(self, subject: str) -> str:
+        """Hash `subject`, so that the table holds no e-mail or IP address."""
+        return f"{self.name}:{hashlib.sha256(subject.encode()).hexdigest()}"
+
+
+async def consume_rate_limit(
+    session: AsyncSession, limit: RateLimit, subject: str, now: datetime
+) -> None:
+    """Count one hit for `subject`, or raise `RateLimitedError` past `limit.max_hits`."""
+    window_end = now + limit.window
+    is_expired = RateLimitCounter.expires_at <= now
+    result = await session.execute(
+        insert(RateLimitCounter)
+        .values(key=limit.build_key(subject), hit_count=1, expires_at=window_end)
+        .on_conflict_do_update(
+            index_elements=[RateLimitCounter.key],
+            set_={
+                "hit_count": case((is_expired, 1), else_=RateLimitCounter.hit_count + 1),
+                "expires_at": case((is_expired, window_end), else_=RateLimitCounter.expires_at),
+            },
+        )
+        .returning(RateLimitCounter.hit_count, RateLimitCounter.expires_at)
+    )
+    hit_count, expires_at = result.one()
+    if hit_count > limit.max_hits:
+        raise RateLimitedError(
+            f"{limit.name} is limited to {limit.max_hits} in {limit.window.total_seconds():.0f} s",
+            retry_after_seconds=math.ceil((expires_at - now).total_seconds()),
+        )
+
+
+async def refund_rate_limit(session: AsyncSession, limit: RateLimit, subject: str) -> None:
+    """Subtract one hit of `subject`."""
+    await session.execute(
+        update(RateLimitCounter)
+        .where(RateLimitCounter.key == limit.build_key(subject))
+        .values(hit_count=RateLimitCounter.hit_count - 1)
+    )
+
+
+async def reset_rate_limit(session: AsyncSession, limit: RateLimit, subject: str) -> None:
+    await session.execute(
+        delete(RateLimitCounter).where(RateLimitCounter.key == limit.build_key(subject))
+    )
+
+
+async def prune_rate_limit_counters(context: AppContext) -> None:
+    async with context.database.begin_transaction() as session:
+        await session.execute(
+            delete(RateLimitCounter).where(RateLimitCounter.expires_at <= context.clock.now())
+        )

@@ -1,0 +1,56 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import DateTime, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from amical.coaches.models import Coach
+from amical.core.database import Base, UuidPrimaryKey
+
+
+class NotificationKind(StrEnum):
+    # The subject is a coach.
+    COACH_JOINED = auto()
+    ALERT_MATCHED = auto()
+    MESSAGE_RECEIVED = auto()
+    # The subject is an announcement.
+    ANNOUNCEMENT_POSTED = auto()
+    ANNOUNCEMENTS_GROUPED = auto()
+    ANNOUNCEMENT_WITHDRAWN = auto()
+    INTEREST_RECEIVED = auto()
+    INTEREST_DECLINED = auto()
+    INTEREST_WITHDRAWN = auto()
+    # The subject is a challenge.
+    CHALLENGE_RECEIVED = auto()
+    CHALLENGE_DECLINED = auto()
+    CHALLENGE_WITHDRAWN = auto()
+    RESCHEDULE_PROPOSED = auto()
+    # The subject is a match.
+    MATCH_SCHEDULED = auto()
+    MATCH_RESCHEDULED = auto()
+    MATCH_CANCELLED = auto()
+    MATCH_REMINDER = auto()
+    RESULT_REQUESTED = auto()
+    RESULT_REMINDER = auto()
+    RESULT_DISPUTED = auto()
+    RESULT_CONFIRMED = auto()
+
+
+class Notification(Base):
+    __tablename__ = "notifications"
+    __table_args__ = (Index(None, "recipient_id", "created_at", "id"),)
+
+    id: Mapped[UuidPrimaryKey]
+    recipient_id: Mapped[UUID] = mapped_column(ForeignKey(Coach.id, ondelete="CASCADE"))
+    kind: Mapped[NotificationKind]
+    # The row that a tap on the notification opens.
+    subject_id: Mapped[UUID]
+    actor_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey(Coach.id, ondelete="SET NULL"), index=True
+    )
+    # The name or club of the actor; NULL once the actor's account is deleted.
+    actor_name: Mapped[str | None]
+    local_kickoff: Mapped[datetime | None] = mapped_column(DateTime(timezone=False))
+    created_at: Mapped[datetime]
+    read_at: Mapped[datetime | None]

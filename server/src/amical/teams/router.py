@@ -1,0 +1,28 @@
+from fastapi import APIRouter
+
+from amical.auth.dependencies import CurrentCoachId
+from amical.core.dependencies import Now, PathId, Session
+from amical.core.pagination import Page
+from amical.teams import service
+from amical.teams.schemas import OwnTeam, TeamCreation, TeamInput
+
+router = APIRouter(tags=["teams"])
+
+
+@router.get("/me/teams")
+async def list_own_teams(session: Session, coach_id: CurrentCoachId) -> Page[OwnTeam]:
+    return await service.list_own_teams(session, coach_id)
+
+
+@router.post("/teams", status_code=201)
+async def create_team(
+    body: TeamCreation, session: Session, coach_id: CurrentCoachId, now: Now
+) -> OwnTeam:
+    return await service.create_team(session, coach_id, body, now)
+
+
+@router.put("/teams/{id}")
+async def update_team(
+    team_id: PathId, body: TeamInput, session: Session, coach_id: CurrentCoachId
+) -> OwnTeam:
+    return await service.update_team(session, coach_id, team_id, body)

@@ -1,0 +1,100 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import bindparam, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload, selectinload
+
+from amical.coaches.service import lock_coach
+from amical.core.pagination import Page
+from amical.core.text import normalize_search_text
+from amical.places.locations import resolve_commune
+from amical.teams.access import get_own_team
+from amical.teams.errors import DuplicateNumberError, TeamLimitError
+from amical.teams.models import Player, Team, Weekday
+from amical.teams.schemas import OwnTeam, PlayerInput, TeamCreation, TeamInput
+
+MAX_TEAMS_PER_COACH = 30
+
+_SELECT_OWN_TEAMS = (
+    select(Team)
+    .options(joinedload(Team.players))
+    .where(Team.coach_id == bindparam("coach_id"), ~Team.archived)
+    .order_by(Team.created_at, Team.id)
+)
+
+
+async def list_own_teams(session: AsyncSession, coach_id: UUID) -> Page[OwnTeam]:
+    teams = await session.scalars(_SELECT_OWN_TEAMS, {"coach_id": coach_id})
+    return Page(items=[OwnTeam.model_validate(team) for team in teams.unique()])
+
+
+async def create_team(
+    session: AsyncSession, coach_id: UUID, body: TeamCreation, now: datetime
+) -> OwnTeam:
+    """Create a team. A repeated `body.client_id` updates the team that it created."""
+    await lock_coach(session, coach_id)
+    team = await session.scalar(
+        select(Team)
+        .options(selectinload(Team.players))
+        .where(Team.coach_id == coach_id, Team.client_id == body.client_id)
+    )
+    if team is None:
+        await _check_team_limit(session, coach_id)
+        team = Team(coach_id=coach_id, client_id=body.client_id, created_at=now, players=[])
+    return await _save_team(session, team, body)
+
+
+async def update_team(
+    session: AsyncSession, coach_id: UUID, team_id: UUID, body: TeamInput
+) -> OwnTeam:
+    await lock_coach(session, coach_id)
+    team = await get_own_team(session, coach_id, team_id)
+    await session.refresh(team, ["players"])
+    return await _save_team(session, team, body)
+
+
+async def _check_team_limit(session: AsyncSession, coach_id: UUID) -> None:
+    result = await session.execute(
+        select(func.count()).where(Team.coach_id == coach_id, ~Team.archived)
+    )
+    if result.scalar_one() >= MAX_TEAMS_PER_COACH:
+        raise TeamLimitError(f"teams is limited to {MAX_TEAMS_PER_COACH} per coach")
+
+
+async def _save_team(session: AsyncSession, team: Team, body: TeamInput) -> OwnTeam:
+    commune = resolve_commune("groundAddress", body.ground_lat, body.ground_lng)
+    _check_unique_numbers(body.players)
+    for field_name, value in body.model_dump(exclude={"client_id", "pref_days", "players"}).items():
+        setattr(team, field_name, value)
+    team.search_text = normalize_search_text(f"{body.club} {body.name}")
+    team.ground_commune = commune.name
+    team.ground_department_code = commune.department_code
+    team.pref_days = [day for day in Weekday if day in body.pref_days]
+    if "players" in body.model_fields_set:
+        team.players = _merge_players(team.players, body.players)
+    session.add(team)
+    await session.flush()
+    return OwnTeam.model_validate(team)
+
+
+def _check_unique_numbers(players: list[PlayerInput]) -> None:
+    used_numbers: set[int] = set()
+    for index, player in enumerate(players):
+        if player.number in used_numbers:
+            raise DuplicateNumberError(
+                f"players.{index}.number", f"number {player.number} is used twice in the team"
+            )
+        used_numbers.add(player.number)
+
+
+def _merge_players(stored_players: list[Player], inputs: list[PlayerInput]) -> list[Player]:
+    """Return the players of `inputs`, reusing stored rows so that their goals stay attached."""
+    stored_by_id: dict[UUID | None, Player] = {player.id: player for player in stored_players}
+    players = []
+    for player_input in sorted(inputs, key=lambda item: item.number):
+        player = stored_by_id.pop(player_input.id, None) or Player()
+        player.name = player_input.name
+        player.number = player_input.number
+        players.append(player)
+    return players
