@@ -1,3 +1,65 @@
-from fastapi import APIRouter
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 
-router = APIRouter(tags=["places"])
+from fastapi import APIRouter, FastAPI
+from sqlalchemy import and_, bindparam, select
+
+from amical.auth.dependencies import CurrentCoachId
+from amical.coaches.models import Coach
+from amical.core.dependencies import Session
+from amical.core.pagination import Page
+from amical.core.schemas import SearchText
+from amical.places import search
+from amical.places.distance import compute_distance_km
+from amical.places.index import load_place_index
+from amical.places.schemas import Place
+from amical.teams.models import Team
+
+_SELECT_REGION_AND_GROUND = (
+    select(Coach.region, Team.ground_lat, Team.ground_lng)
+    .outerjoin_from(Coach, Team, and_(Team.coach_id == Coach.id, ~Team.archived))
+    .where(Coach.id == bindparam("coach_id"))
+    .order_by(Team.created_at, Team.id)
+    .limit(1)
+)
+
+
+@asynccontextmanager
+async def preload_place_index(_app: FastAPI) -> AsyncIterator[None]:
+    """Build the index at startup, so that the first search does not block the event loop."""
+    load_place_index()
+    yield
+
+
+router = APIRouter(tags=["places"], lifespan=preload_place_index)
+
+
+@router.get("/places")
+async def search_places(
+    query: SearchText, session: Session, coach_id: CurrentCoachId
+) -> Page[Place]:
+    rows = await session.execute(_SELECT_REGION_AND_GROUND, {"coach_id": coach_id})
+    region, ground_lat, ground_lng = rows.one()
+    results = search.search_places(query, region)
+    return Page(items=[_build_place(result, ground_lat, ground_lng) for result in results])
+
+
+def _build_place(
+    result: search.PlaceResult, ground_lat: float | None, ground_lng: float | None
+) -> Place:
+    commune = result.commune
+    distance_km = None
+    if ground_lat is not None and ground_lng is not None:
+        distance_km = compute_distance_km(ground_lat, ground_lng, commune.lat, commune.lng)
+    return Place(
+        code=commune.code,
+        name=commune.name,
+        postcode=result.postcode,
+        department_code=commune.department_code,
+        department_name=commune.department_name,
+        region=commune.region,
+        lat=commune.lat,
+        lng=commune.lng,
+        address=result.address,
+        distance_km=distance_km,
+    )
