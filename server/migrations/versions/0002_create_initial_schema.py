@@ -105,6 +105,140 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_link_tokens_coach_id"), "link_tokens", ["coach_id"], unique=False)
     op.create_table(
+        "matches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "source_type",
+            sa.Enum("announcement", "challenge", name="sourcetype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "sport",
+            sa.Enum("football", "futsal", "street", name="sport", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("players_per_side", sa.Integer(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "scheduled",
+                "live",
+                "paused",
+                "ended",
+                "confirmed",
+                "disputed",
+                "cancelled",
+                name="matchstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("paused_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("paused_ms", sa.BigInteger(), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ended_by", sa.Uuid(), nullable=True),
+        sa.Column("home_score", sa.Integer(), nullable=False),
+        sa.Column("away_score", sa.Integer(), nullable=False),
+        sa.Column(
+            "cancelled_by_side",
+            sa.Enum("home", "away", name="side", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("cancellation_reason", sa.Text(), nullable=False),
+        sa.Column("kickoff_reminder_sent", sa.Boolean(), nullable=False),
+        sa.Column("result_reminder_sent", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("kickoff", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("time", sa.Time(), nullable=False),
+        sa.Column("utc_offset_minutes", sa.Integer(), nullable=False),
+        sa.Column("place", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("commune", sa.Text(), nullable=False),
+        sa.Column("department_code", sa.Text(), nullable=False),
+        sa.CheckConstraint(
+            "(state = 'paused') = (paused_at IS NOT NULL)", name=op.f("ck_matches_paused_at_state")
+        ),
+        sa.CheckConstraint(
+            "home_score >= 0 AND away_score >= 0", name=op.f("ck_matches_non_negative_score")
+        ),
+        sa.ForeignKeyConstraint(
+            ["ended_by"], ["coaches.id"], name=op.f("fk_matches_ended_by"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_matches")),
+        sa.UniqueConstraint(
+            "source_id", "source_type", name=op.f("uq_matches_source_id_source_type")
+        ),
+    )
+    op.create_index(op.f("ix_matches_ended_by"), "matches", ["ended_by"], unique=False)
+    op.create_index(op.f("ix_matches_state_kickoff"), "matches", ["state", "kickoff"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "coach_joined",
+                "alert_matched",
+                "message_received",
+                "announcement_posted",
+                "announcements_grouped",
+                "announcement_withdrawn",
+                "interest_received",
+                "interest_declined",
+                "interest_withdrawn",
+                "challenge_received",
+                "challenge_declined",
+                "challenge_withdrawn",
+                "reschedule_proposed",
+                "match_scheduled",
+                "match_rescheduled",
+                "match_cancelled",
+                "match_reminder",
+                "result_requested",
+                "result_reminder",
+                "result_disputed",
+                "result_confirmed",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("actor_name", sa.Text(), nullable=True),
+        sa.Column("local_kickoff", sa.DateTime(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["actor_id"],
+            ["coaches.id"],
+            name=op.f("fk_notifications_actor_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"],
+            ["coaches.id"],
+            name=op.f("fk_notifications_recipient_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_recipient_id_created_at_id"),
+        "notifications",
+        ["recipient_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "session_tokens",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("token_hash", sa.LargeBinary(), nullable=False),
@@ -268,6 +402,93 @@ def upgrade() -> None:
         sa.UniqueConstraint("coach_id", "client_id", name=op.f("uq_teams_coach_id_client_id")),
     )
     op.create_table(
+        "match_teams",
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "side",
+            sa.Enum("home", "away", name="side", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("team_id", sa.Uuid(), nullable=True),
+        sa.Column("coach_id", sa.Uuid(), nullable=True),
+        sa.Column("club", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "U7",
+                "U8",
+                "U9",
+                "U10",
+                "U11",
+                "U12",
+                "U13",
+                "U14",
+                "U15",
+                "U16",
+                "U17",
+                "U18",
+                "U19",
+                "senior",
+                "veteran",
+                name="category",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "kit_color",
+            sa.Enum(
+                "blue",
+                "sky",
+                "navy",
+                "green",
+                "yellow",
+                "orange",
+                "red",
+                "maroon",
+                "pink",
+                "purple",
+                "black",
+                "white",
+                name="kitcolor",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("kickoff", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reported_home_score", sa.Integer(), nullable=True),
+        sa.Column("reported_away_score", sa.Integer(), nullable=True),
+        sa.Column("reported_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "outcome",
+            sa.Enum("won", "drawn", "lost", name="outcome", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["coach_id"], ["coaches.id"], name=op.f("fk_match_teams_coach_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["match_id"], ["matches.id"], name=op.f("fk_match_teams_match_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_match_teams_team_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("match_id", "side", name=op.f("pk_match_teams")),
+        sa.UniqueConstraint("match_id", "coach_id", name=op.f("uq_match_teams_match_id_coach_id")),
+    )
+    op.create_index(
+        op.f("ix_match_teams_coach_id_kickoff_match_id"),
+        "match_teams",
+        ["coach_id", "kickoff", "match_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_match_teams_team_id_kickoff"), "match_teams", ["team_id", "kickoff"], unique=False
+    )
+    op.create_table(
         "players",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("team_id", sa.Uuid(), nullable=False),
@@ -286,14 +507,67 @@ def upgrade() -> None:
             name=op.f("uq_players_team_id_number"),
         ),
     )
+    op.create_table(
+        "goals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "side",
+            sa.Enum("home", "away", name="side", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "entered_by_side",
+            sa.Enum("home", "away", name="side", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("player_id", sa.Uuid(), nullable=True),
+        sa.Column("player_number", sa.Integer(), nullable=True),
+        sa.Column("own_goal", sa.Boolean(), nullable=False),
+        sa.Column("minute", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("minute BETWEEN 1 AND 120", name=op.f("ck_goals_minute_range")),
+        sa.ForeignKeyConstraint(
+            ["match_id"], ["matches.id"], name=op.f("fk_goals_match_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["player_id"], ["players.id"], name=op.f("fk_goals_player_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_goals")),
+        sa.UniqueConstraint("match_id", "client_id", name=op.f("uq_goals_match_id_client_id")),
+    )
+    op.create_index(
+        op.f("ix_goals_player_id"),
+        "goals",
+        ["player_id"],
+        unique=False,
+        postgresql_where=sa.text("player_id IS NOT NULL"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_goals_player_id"),
+        table_name="goals",
+        postgresql_where=sa.text("player_id IS NOT NULL"),
+    )
+    op.drop_table("goals")
     op.drop_table("players")
+    op.drop_index(op.f("ix_match_teams_team_id_kickoff"), table_name="match_teams")
+    op.drop_index(op.f("ix_match_teams_coach_id_kickoff_match_id"), table_name="match_teams")
+    op.drop_table("match_teams")
     op.drop_table("teams")
     op.drop_index(op.f("ix_session_tokens_expires_at"), table_name="session_tokens")
     op.drop_index(op.f("ix_session_tokens_coach_id"), table_name="session_tokens")
     op.drop_table("session_tokens")
+    op.drop_index(op.f("ix_notifications_recipient_id_created_at_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_index(op.f("ix_matches_state_kickoff"), table_name="matches")
+    op.drop_index(op.f("ix_matches_ended_by"), table_name="matches")
+    op.drop_table("matches")
     op.drop_index(op.f("ix_link_tokens_coach_id"), table_name="link_tokens")
     op.drop_table("link_tokens")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")

@@ -1,0 +1,37 @@
+from amical.core.errors import ConflictError, InvalidFieldError
+
+
+class SameCoachError(InvalidFieldError):
+    code = "same_coach"
+
+
+class SportMismatchError(InvalidFieldError):
+    code = "sport_mismatch"
+
+
+class StartTooEarlyError(ConflictError):
+    code = "start_too_early"
+
+
+class MatchNotStartedError(ConflictError):
+    code = "match_not_started"
+
+
+class MatchInProgressError(ConflictError):
+    code = "match_in_progress"
+
+
+class MatchEndedError(ConflictError):
+    code = "match_ended"
+
+
+class MatchConfirmedError(ConflictError):
+    code = "match_confirmed"
+
+
+class MatchCancelledError(ConflictError):
+    code = "match_cancelled"
+
+
+class GoalLimitError(ConflictError):
+    code = "goal_limit_reached"

@@ -1,0 +1,105 @@
+"""Creation and cancellation of matches."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from amical.matches.access import lock_own_match
+from amical.matches.models import Match, MatchState, MatchTeam, Side, SourceType
+from amical.matches.schedule import Schedule
+from amical.matches.transitions import build_state_error
+from amical.matches.updates import notify_opponent, publish_match_update
+from amical.notifications.models import NotificationKind
+from amical.teams.models import Team
+
+
+def build_match(
+    *,
+    home_team: Team,
+    away_team: Team,
+    schedule: Schedule,
+    source_type: SourceType,
+    source_id: UUID,
+    now: datetime,
+) -> Match:
+    return Match(
+        **dict(schedule),
+        source_type=source_type,
+        source_id=source_id,
+        sport=home_team.sport,
+        players_per_side=home_team.players_per_side or away_team.players_per_side,
+        created_at=now,
+        teams=[
+            MatchTeam(
+                side=side,
+                team_id=team.id,
+                coach_id=team.coach_id,
+                club=team.club,
+                name=team.name,
+                category=team.category,
+                kit_color=team.kit_color,
+                kickoff=schedule.kickoff,
+            )
+            for side, team in ((Side.HOME, home_team), (Side.AWAY, away_team))
+        ],
+    )
+
+
+async def create_match(
+    session: AsyncSession,
+    *,
+    home_team: Team,
+    away_team: Team,
+    schedule: Schedule,
+    source_type: SourceType,
+    source_id: UUID,
+    now: datetime,
+) -> Match:
+    """Create a scheduled match. The caller has checked the pairing, and notifies the opponent."""
+    match = build_match(
+        home_team=home_team,
+        away_team=away_team,
+        schedule=schedule,
+        source_type=source_type,
+        source_id=source_id,
+        now=now,
+    )
+    session.add(match)
+    await session.flush()
+    await publish_match_update(session, match)
+    return match
+
+
+async def cancel_own_match(
+    session: AsyncSession, coach_id: UUID, match_id: UUID, reason: str, now: datetime
+) -> None:
+    """Cancel a scheduled match. After kickoff, this is the app's "Not played"."""
+    match = await lock_own_match(session, coach_id, match_id)
+    if match.state is MatchState.CANCELLED:
+        return
+    if match.state is not MatchState.SCHEDULED:
+        raise build_state_error(match.state, "cancel")
+    await cancel_match(session, match, coach_id, now, reason=reason)
+
+
+async def cancel_match(
+    session: AsyncSession,
+    match: Match,
+    coach_id: UUID,
+    now: datetime,
+    *,
+    reason: str = "",
+    notify: bool = True,
+) -> None:
+    """Cancel the locked, unconfirmed `match` on behalf of its coach `coach_id`."""
+    own_team = match.get_own_team(coach_id)
+    if match.started_at is not None:
+        match.ended_at = match.ended_at or match.paused_at or now
+    match.state = MatchState.CANCELLED
+    match.paused_at = None
+    match.cancelled_by_side = own_team.side
+    match.cancellation_reason = reason
+    await publish_match_update(session, match)
+    if notify:
+        await notify_opponent(session, NotificationKind.MATCH_CANCELLED, match, own_team, now)
