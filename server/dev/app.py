@@ -13,7 +13,8 @@ from amical.core.adapters import Adapters, MailAttachment
 from amical.core.dependencies import Context
 from amical.core.schemas import RequestModel, ResponseModel
 from amical.core.settings import Settings
-from dev.job_runner import run_cron_jobs, run_jobs_in_process
+from amical.jobs import run_cron_jobs
+from dev.job_runner import run_jobs_in_process
 from dev.stand_ins import OffsetClock, RecordingMailSender, RecordingPushSender
 
 MAILBOX_TEMPLATE = Template(

@@ -14,5 +14,7 @@ def create_dev_settings(database_url: str = DATABASE_URL) -> Settings:
             "database_url": database_url,
             "secret_key": "development-secret-key-never-use-in-production",
             "public_url": os.environ.get("PUBLIC_URL", f"http://localhost:{API_PORT}"),
+            "operator_name": "Association Amical",
+            "operator_email": "operator@example.org",
         }
     )

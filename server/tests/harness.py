@@ -10,7 +10,8 @@ from sqlalchemy.orm import sessionmaker
 from amical.app import create_app
 from amical.core.adapters import Adapters
 from amical.core.database import Base, parse_database_url
-from dev.job_runner import drain_outbox, run_cron_jobs
+from amical.jobs import run_cron_jobs
+from dev.job_runner import drain_outbox
 from dev.settings import create_dev_settings
 from dev.stand_ins import RecordingMailSender, RecordingPushSender
 

@@ -14,7 +14,7 @@ from amical.challenges.router import router as challenges_router
 from amical.coaches.router import router as coaches_router
 from amical.core.adapters import Adapters
 from amical.core.context import create_context
-from amical.core.error_responses import ErrorResponse, add_error_handlers
+from amical.core.error_responses import BodyLimitMiddleware, ErrorResponse, add_error_handlers
 from amical.core.health import router as health_router
 from amical.core.schemas import MAX_BODY_BYTES
 from amical.core.settings import Settings
@@ -60,7 +60,6 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         title="Amical",
         version=version("amical"),
         lifespan=manage_connection_pool,
-        max_body_size=MAX_BODY_BYTES,
         generate_unique_id_function=lambda route: route.name,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         # Both pages load their scripts from a third party.
@@ -68,6 +67,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         redoc_url=None,
     )
     app.state.context = context
+    app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -2,6 +2,7 @@
 
 from amical.account import jobs as account_jobs
 from amical.auth import jobs as auth_jobs
+from amical.core.context import AppContext
 from amical.core.rate_limits import prune_rate_limit_counters
 from amical.matches import jobs as matches_jobs
 from amical.moderation import jobs as moderation_jobs
@@ -29,3 +30,15 @@ CRON_JOBS: list[CronJob] = [
     *moderation_jobs.CRON_JOBS,
     *account_jobs.CRON_JOBS,
 ]
+
+
+async def run_cron_jobs(context: AppContext) -> None:
+    """Run every cron job, then raise the failures, so that one cannot starve the others."""
+    errors = []
+    for cron_job in CRON_JOBS:
+        try:
+            await cron_job(context)
+        except Exception as error:
+            errors.append(error)
+    if errors:
+        raise ExceptionGroup("Cron jobs failed", errors)

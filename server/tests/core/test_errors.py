@@ -31,4 +31,10 @@ def test_malformed_json_is_rejected(api):
 
 
 def test_body_over_64_kib_is_rejected(api):
-    assert register_coach(api, lastName="x" * 65_536).status_code == 413
+    assert get_error(register_coach(api, lastName="x" * 65_536)) == (413, "body_too_large")
+
+
+def test_chunked_body_over_64_kib_is_rejected(api):
+    response = api.post("/auth/forgot", content=iter([b" " * 65_537]), headers=JSON_HEADERS)
+
+    assert get_error(response) == (413, "body_too_large")

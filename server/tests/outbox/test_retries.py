@@ -1,5 +1,9 @@
 from unittest.mock import patch
 
+from sqlalchemy import update
+
+from amical.outbox.models import OutboxJob
+from amical.outbox.service import MAX_ATTEMPT_COUNT
 from tests.factories.accounts import EMAIL, register_coach
 
 
@@ -30,3 +34,15 @@ def test_failed_job_is_retried_after_delay(api):
     api.clock.advance(seconds=5)
 
     assert len(api.list_mails(EMAIL)) == 1
+
+
+def test_job_is_discarded_after_last_attempt(api):
+    register_coach(api)
+    with api.begin_transaction() as session:
+        session.execute(update(OutboxJob).values(attempt_count=MAX_ATTEMPT_COUNT - 1))
+    with patch.object(api.mail_sender, "send", side_effect=ConnectionError):
+        api.run_jobs()
+
+    api.clock.advance(hours=1)
+
+    assert api.list_mails(EMAIL) == []

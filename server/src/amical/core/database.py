@@ -11,6 +11,8 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 POOL_SIZE = 10
 CONNECT_TIMEOUT_SECONDS = 5
+# The threshold lets a name search tolerate a small typo.
+CONNECTION_OPTIONS = "-c timezone=UTC -c pg_trgm.word_similarity_threshold=0.5"
 
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4, sort_order=-1)]
 
@@ -63,7 +65,10 @@ class Database:
             skip_autocommit_rollback=True,
             # Parameters hold message texts and hashes, which must not reach the logs.
             hide_parameters=True,
-            connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+            connect_args={
+                "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+                "options": CONNECTION_OPTIONS,
+            },
         )
         transactional_engine = self.engine.execution_options(isolation_level="READ COMMITTED")
         self.begin_read = async_sessionmaker(self.engine, expire_on_commit=False).begin

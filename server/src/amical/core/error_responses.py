@@ -9,17 +9,21 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic import Field
 from sqlalchemy import exc
+from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.types import Receive, Scope, Send
 
 from amical.core.errors import (
     AppError,
+    BodyTooLargeError,
     InvalidFieldError,
     NotFoundError,
     RateLimitedError,
     ServiceUnavailableError,
     list_error_codes,
 )
-from amical.core.schemas import ResponseModel
+from amical.core.schemas import MAX_BODY_BYTES, ResponseModel
 
 logger = logging.getLogger(__name__)
 
@@ -56,7 +60,7 @@ class ErrorResponse(ResponseModel, json_schema_serialization_defaults_required=F
     field_errors: list[FieldError] = Field(default_factory=list)
 
 
-def _convert_validation_error(error: Mapping[str, Any]) -> FieldError:
+def convert_validation_error(error: Mapping[str, Any]) -> FieldError:
     code, limit_key = _FIELD_ERROR_CODES.get(error["type"], (InvalidFieldError.code, None))
     source, *path = error["loc"]
     return FieldError(
@@ -71,6 +75,23 @@ def _render_error(
     status_code: int, body: ErrorResponse, headers: Mapping[str, str] | None = None
 ) -> JSONResponse:
     return JSONResponse(body.model_dump(exclude_unset=True), status_code, headers)
+
+
+def _render_body_too_large() -> JSONResponse:
+    message = f"The request body is limited to {MAX_BODY_BYTES} bytes"
+    body = ErrorResponse(code=BodyTooLargeError.code, message=message)
+    return _render_error(BodyTooLargeError.status_code, body)
+
+
+class BodyLimitMiddleware(RequestBodyLimitMiddleware):
+    """Rejects an oversized Content-Length itself, since the base class does so in plain text."""
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        is_http = scope["type"] == "http"
+        if is_http and int(Headers(scope=scope).get("content-length", 0)) > self.max_body_size:
+            await _render_body_too_large()(scope, receive, send)
+        else:
+            await super().__call__(scope, receive, send)
 
 
 def add_error_handlers(app: FastAPI) -> None:
@@ -89,7 +110,7 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_validation_error(
         _request: Request, error: RequestValidationError
     ) -> JSONResponse:
-        field_errors = [_convert_validation_error(item) for item in error.errors()]
+        field_errors = [convert_validation_error(item) for item in error.errors()]
         message = "Invalid fields: " + ", ".join(item.field for item in field_errors)
         body = ErrorResponse(
             code=InvalidFieldError.code, message=message, field_errors=field_errors
@@ -98,6 +119,8 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+        if error.status_code == BodyTooLargeError.status_code:
+            return _render_body_too_large()
         is_not_found = error.status_code == NotFoundError.status_code
         code = NotFoundError.code if is_not_found else InvalidFieldError.code
         body = ErrorResponse(code=code, message=error.detail)
@@ -108,3 +131,8 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
         logger.error("Database unavailable for %s %s: %s", request.method, request.url.path, error)
         return await handle_app_error(request, ServiceUnavailableError("Database unavailable"))
+
+    # Starlette raises the error again after the response, and uvicorn logs it.
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(request: Request, _error: Exception) -> JSONResponse:
+        return await handle_app_error(request, AppError("Internal server error"))

@@ -36,6 +36,11 @@ class ConflictError(AppError):
     code = "conflict"
 
 
+class BodyTooLargeError(AppError):
+    status_code = 413
+    code = "body_too_large"
+
+
 class InvalidFieldError(AppError):
     """A business rule rejects the request field `field`, named as in the JSON body."""
 

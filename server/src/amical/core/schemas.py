@@ -20,6 +20,8 @@ class ResponseModel(BaseModel):
         alias_generator=AliasGenerator(serialization_alias=to_camel),
         serialize_by_alias=True,
         from_attributes=True,
+        # A failed validation is logged, and its input can hold a message text.
+        hide_input_in_errors=True,
         json_schema_serialization_defaults_required=True,
     )
 

@@ -1,5 +1,6 @@
 """The transactional outbox: a job is a row until its handler succeeds."""
 
+import asyncio
 import logging
 from collections.abc import Awaitable, Callable, Mapping, Sequence
 from datetime import timedelta
@@ -16,6 +17,9 @@ logger = logging.getLogger(__name__)
 CLAIM_BATCH_SIZE = 100
 FIRST_RETRY_DELAY_SECONDS = 5
 MAX_RETRY_DELAY_SECONDS = 300
+# About three days of retries.
+MAX_ATTEMPT_COUNT = 870
+POLL_INTERVAL_SECONDS = 0.2
 
 JobHandler = Callable[[AppContext, UUID], Awaitable[None]]
 CronJob = Callable[[AppContext], Awaitable[None]]
@@ -46,7 +50,7 @@ async def claim_due_jobs(context: AppContext) -> Sequence[int]:
 
 
 async def run_job(context: AppContext, handlers: Mapping[str, JobHandler], job_id: int) -> None:
-    """Run the job `job_id` and delete its row. A failure is logged and leaves the row."""
+    """Run the job `job_id` and delete its row. A failure leaves the row for a retry."""
     async with context.database.begin_read() as session:
         job = await session.get(OutboxJob, job_id)
     if job is None:
@@ -55,6 +59,19 @@ async def run_job(context: AppContext, handlers: Mapping[str, JobHandler], job_i
         await handlers[job.name](context, job.subject_id)
     except Exception:
         logger.exception("Job %s (id=%d) failed on attempt %d", job.name, job.id, job.attempt_count)
-        return
+        if job.attempt_count < MAX_ATTEMPT_COUNT:
+            return
+        logger.error("Job %s (id=%d) is discarded", job.name, job.id)
     async with context.database.begin_transaction() as session:
         await session.execute(delete(OutboxJob).where(OutboxJob.id == job_id))
+
+
+async def repeat_job(context: AppContext, job: CronJob, interval_seconds: float) -> None:
+    """Run `job` every `interval_seconds` until cancelled, through database outages."""
+    while True:
+        try:
+            await job(context)
+        except Exception:
+            logger.exception("Repeated job failed")
+            await asyncio.sleep(FIRST_RETRY_DELAY_SECONDS)
+        await asyncio.sleep(interval_seconds)

@@ -1,0 +1,34 @@
+"""Production entry of the API: `amical serve`."""
+
+import uvicorn
+from fastapi import FastAPI
+
+from amical.app import create_app
+from amical.core.logs import LOGGING_CONFIG
+from amical.core.schemas import MAX_BODY_BYTES
+from amical.production import create_adapters, load_settings
+
+SHUTDOWN_TIMEOUT_SECONDS = 10
+
+
+def create_production_app() -> FastAPI:
+    settings = load_settings()
+    return create_app(settings, create_adapters(settings))
+
+
+def run_api(host: str, port: int, process_count: int) -> None:
+    uvicorn.run(
+        "amical.main:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=process_count,
+        log_config=LOGGING_CONFIG,
+        # uvicorn trusts these headers from FORWARDED_ALLOW_IPS only, by default the loopback.
+        proxy_headers=True,
+        server_header=False,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        ws_max_size=MAX_BODY_BYTES,
+        # Compression doubles the memory of an idle socket.
+        ws_per_message_deflate=False,
+    )
