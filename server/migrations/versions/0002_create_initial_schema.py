@@ -62,6 +62,14 @@ def upgrade() -> None:
         sa.UniqueConstraint("push_token", name=op.f("uq_coaches_push_token")),
     )
     op.create_index(op.f("ix_coaches_region"), "coaches", ["region"], unique=False)
+    op.create_index(
+        op.f("ix_coaches_search_text"),
+        "coaches",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_ops={"search_text": "gist_trgm_ops(siglen=512)"},
+    )
     op.create_table(
         "outbox_jobs",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -217,6 +225,8 @@ def upgrade() -> None:
         sa.Column("local_kickoff", sa.DateTime(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("pending_push_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("mailed_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["actor_id"],
             ["coaches.id"],
@@ -233,10 +243,250 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
     op.create_index(
+        op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
+    )
+    op.create_index(
+        "ix_notifications_pending_push",
+        "notifications",
+        ["subject_id"],
+        unique=False,
+        postgresql_where=sa.text("pending_push_count > 0"),
+    )
+    op.create_index(
         op.f("ix_notifications_recipient_id_created_at_id"),
         "notifications",
         ["recipient_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        "uq_notifications_fan_out",
+        "notifications",
+        ["subject_id", "recipient_id"],
+        unique=True,
+        postgresql_where=sa.text(
+            "kind IN ('coach_joined', 'announcement_posted', 'announcements_grouped')"
+        ),
+    )
+    op.create_index(
+        "uq_notifications_unread_group",
+        "notifications",
+        ["recipient_id"],
+        unique=True,
+        postgresql_where=sa.text("kind = 'announcements_grouped' AND read_at IS NULL"),
+    )
+    op.create_index(
+        "uq_notifications_unread_message",
+        "notifications",
+        ["recipient_id", "subject_id"],
+        unique=True,
+        postgresql_where=sa.text("kind = 'message_received' AND read_at IS NULL"),
+    )
+    op.create_table(
+        "profile_snapshots",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("coach_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "coach_region",
+            sa.Enum(
+                "auvergne_rhone_alpes",
+                "bourgogne_franche_comte",
+                "bretagne",
+                "centre_val_de_loire",
+                "corse",
+                "grand_est",
+                "guadeloupe",
+                "guyane",
+                "hauts_de_france",
+                "ile_de_france",
+                "la_reunion",
+                "martinique",
+                "mayotte",
+                "normandie",
+                "nouvelle_aquitaine",
+                "occitanie",
+                "pays_de_la_loire",
+                "provence_alpes_cote_d_azur",
+                name="region",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("team_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "team_region",
+            sa.Enum(
+                "auvergne_rhone_alpes",
+                "bourgogne_franche_comte",
+                "bretagne",
+                "centre_val_de_loire",
+                "corse",
+                "grand_est",
+                "guadeloupe",
+                "guyane",
+                "hauts_de_france",
+                "ile_de_france",
+                "la_reunion",
+                "martinique",
+                "mayotte",
+                "normandie",
+                "nouvelle_aquitaine",
+                "occitanie",
+                "pays_de_la_loire",
+                "provence_alpes_cote_d_azur",
+                name="region",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "sport",
+            sa.Enum("football", "futsal", "street", name="sport", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "U7",
+                "U8",
+                "U9",
+                "U10",
+                "U11",
+                "U12",
+                "U13",
+                "U14",
+                "U15",
+                "U16",
+                "U17",
+                "U18",
+                "U19",
+                "senior",
+                "veteran",
+                name="category",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "level",
+            sa.Enum(
+                "beginner",
+                "intermediate",
+                "advanced",
+                "elite",
+                name="level",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("replaced_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["coach_id"],
+            ["coaches.id"],
+            name=op.f("fk_profile_snapshots_coach_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_profile_snapshots")),
+    )
+    op.create_index(
+        op.f("ix_profile_snapshots_coach_id"), "profile_snapshots", ["coach_id"], unique=False
+    )
+    op.create_table(
+        "search_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("coach_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target",
+            sa.Enum("coaches", "teams", name="searchtarget", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "sport",
+            sa.Enum("football", "futsal", "street", name="sport", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "U7",
+                "U8",
+                "U9",
+                "U10",
+                "U11",
+                "U12",
+                "U13",
+                "U14",
+                "U15",
+                "U16",
+                "U17",
+                "U18",
+                "U19",
+                "senior",
+                "veteran",
+                name="category",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "level",
+            sa.Enum(
+                "beginner",
+                "intermediate",
+                "advanced",
+                "elite",
+                name="level",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "region",
+            sa.Enum(
+                "auvergne_rhone_alpes",
+                "bourgogne_franche_comte",
+                "bretagne",
+                "centre_val_de_loire",
+                "corse",
+                "grand_est",
+                "guadeloupe",
+                "guyane",
+                "hauts_de_france",
+                "ile_de_france",
+                "la_reunion",
+                "martinique",
+                "mayotte",
+                "normandie",
+                "nouvelle_aquitaine",
+                "occitanie",
+                "pays_de_la_loire",
+                "provence_alpes_cote_d_azur",
+                name="region",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["coach_id"], ["coaches.id"], name=op.f("fk_search_alerts_coach_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_search_alerts")),
+        sa.UniqueConstraint(
+            "coach_id",
+            "target",
+            "sport",
+            "category",
+            "level",
+            "region",
+            name=op.f("uq_search_alerts_coach_id_target_sport_category_level_region"),
+            postgresql_nulls_not_distinct=True,
+        ),
     )
     op.create_table(
         "session_tokens",
@@ -267,6 +517,33 @@ def upgrade() -> None:
         sa.Column("club", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column(
+            "coach_region",
+            sa.Enum(
+                "auvergne_rhone_alpes",
+                "bourgogne_franche_comte",
+                "bretagne",
+                "centre_val_de_loire",
+                "corse",
+                "grand_est",
+                "guadeloupe",
+                "guyane",
+                "hauts_de_france",
+                "ile_de_france",
+                "la_reunion",
+                "martinique",
+                "mayotte",
+                "normandie",
+                "nouvelle_aquitaine",
+                "occitanie",
+                "pays_de_la_loire",
+                "provence_alpes_cote_d_azur",
+                name="region",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
         sa.Column(
             "sport",
             sa.Enum("football", "futsal", "street", name="sport", native_enum=False, length=40),
@@ -401,6 +678,43 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_teams")),
         sa.UniqueConstraint("coach_id", "client_id", name=op.f("uq_teams_coach_id_client_id")),
     )
+    op.create_index(
+        "ix_teams_search",
+        "teams",
+        [
+            sa.literal_column("build_unit_vector(ground_lat, ground_lng)"),
+            "search_text",
+            "region",
+            "coach_region",
+        ],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_ops={"search_text": "gist_trgm_ops(siglen=512)"},
+        postgresql_where=sa.text("NOT archived"),
+    )
+    op.create_index(
+        op.f("ix_teams_sport_category_ground_lat_ground_lng"),
+        "teams",
+        ["sport", "category", "ground_lat", "ground_lng"],
+        unique=False,
+    )
+    op.create_table(
+        "alert_matches",
+        sa.Column("alert_id", sa.Uuid(), nullable=False),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("coach_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["alert_id"],
+            ["search_alerts.id"],
+            name=op.f("fk_alert_matches_alert_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["coach_id"], ["coaches.id"], name=op.f("fk_alert_matches_coach_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("alert_id", "subject_id", name=op.f("pk_alert_matches")),
+    )
+    op.create_index(op.f("ix_alert_matches_coach_id"), "alert_matches", ["coach_id"], unique=False)
     op.create_table(
         "match_teams",
         sa.Column("match_id", sa.Uuid(), nullable=False),
@@ -558,11 +872,47 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_match_teams_team_id_kickoff"), table_name="match_teams")
     op.drop_index(op.f("ix_match_teams_coach_id_kickoff_match_id"), table_name="match_teams")
     op.drop_table("match_teams")
+    op.drop_index(op.f("ix_alert_matches_coach_id"), table_name="alert_matches")
+    op.drop_table("alert_matches")
+    op.drop_index(op.f("ix_teams_sport_category_ground_lat_ground_lng"), table_name="teams")
+    op.drop_index(
+        "ix_teams_search",
+        table_name="teams",
+        postgresql_using="gist",
+        postgresql_ops={"search_text": "gist_trgm_ops(siglen=512)"},
+        postgresql_where=sa.text("NOT archived"),
+    )
     op.drop_table("teams")
     op.drop_index(op.f("ix_session_tokens_expires_at"), table_name="session_tokens")
     op.drop_index(op.f("ix_session_tokens_coach_id"), table_name="session_tokens")
     op.drop_table("session_tokens")
+    op.drop_table("search_alerts")
+    op.drop_index(op.f("ix_profile_snapshots_coach_id"), table_name="profile_snapshots")
+    op.drop_table("profile_snapshots")
+    op.drop_index(
+        "uq_notifications_unread_message",
+        table_name="notifications",
+        postgresql_where=sa.text("kind = 'message_received' AND read_at IS NULL"),
+    )
+    op.drop_index(
+        "uq_notifications_unread_group",
+        table_name="notifications",
+        postgresql_where=sa.text("kind = 'announcements_grouped' AND read_at IS NULL"),
+    )
+    op.drop_index(
+        "uq_notifications_fan_out",
+        table_name="notifications",
+        postgresql_where=sa.text(
+            "kind IN ('coach_joined', 'announcement_posted', 'announcements_grouped')"
+        ),
+    )
     op.drop_index(op.f("ix_notifications_recipient_id_created_at_id"), table_name="notifications")
+    op.drop_index(
+        "ix_notifications_pending_push",
+        table_name="notifications",
+        postgresql_where=sa.text("pending_push_count > 0"),
+    )
+    op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_index(op.f("ix_matches_state_kickoff"), table_name="matches")
@@ -574,5 +924,11 @@ def downgrade() -> None:
     op.drop_table("blocks")
     op.drop_table("rate_limit_counters")
     op.drop_table("outbox_jobs")
+    op.drop_index(
+        op.f("ix_coaches_search_text"),
+        table_name="coaches",
+        postgresql_using="gist",
+        postgresql_ops={"search_text": "gist_trgm_ops(siglen=512)"},
+    )
     op.drop_index(op.f("ix_coaches_region"), table_name="coaches")
     op.drop_table("coaches")

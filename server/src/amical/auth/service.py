@@ -23,6 +23,7 @@ from amical.outbox.service import enqueue_job
 SEND_VERIFICATION_MAIL_JOB = "send_verification_mail"
 SEND_RESET_MAIL_JOB = "send_reset_mail"
 SEND_EXISTING_ACCOUNT_MAIL_JOB = "send_existing_account_mail"
+NOTIFY_NEW_COACH_JOB = "notify_new_coach"
 
 MAILS_PER_MINUTE = RateLimit("mails_per_email_per_minute", 1, timedelta(seconds=60))
 MAILS_PER_DAY = RateLimit("mails_per_email_per_day", 10, timedelta(days=1))
@@ -89,3 +90,4 @@ async def _find_mail_recipient(session: AsyncSession, email: str, now: datetime)
 def _activate_coach(session: AsyncSession, coach: Coach, now: datetime) -> None:
     if coach.verified_at is None:
         coach.verified_at = now
+        enqueue_job(session, NOTIFY_NEW_COACH_JOB, coach.id)

@@ -1,17 +1,25 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
+from amical.coaches.search_text import TRIGRAM_OPERATOR_CLASS, build_search_text
 from amical.core.database import Base, UuidPrimaryKey
 from amical.core.localization import Language
-from amical.core.text import normalize_search_text
 from amical.places.regions import Region
 
 
 class Coach(Base):
     __tablename__ = "coaches"
+    __table_args__ = (
+        Index(
+            None,
+            "search_text",
+            postgresql_using="gist",
+            postgresql_ops={"search_text": TRIGRAM_OPERATOR_CLASS},
+        ),
+    )
 
     id: Mapped[UuidPrimaryKey]
     email: Mapped[str] = mapped_column(unique=True)
@@ -30,10 +38,14 @@ class Coach(Base):
     verified_at: Mapped[datetime | None]
     suspended_at: Mapped[datetime | None]
 
+    @property
+    def full_name(self) -> str:
+        return f"{self.first_name} {self.last_name}"
+
     def set_name(self, first_name: str, last_name: str) -> None:
         self.first_name = first_name
         self.last_name = last_name
-        self.search_text = normalize_search_text(f"{first_name} {last_name}")
+        self.search_text = build_search_text(self.full_name)
 
 
 class Block(Base):

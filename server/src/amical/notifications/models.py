@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import DateTime, ForeignKey, Index
+from sqlalchemy import DateTime, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from amical.coaches.models import Coach
@@ -37,9 +37,42 @@ class NotificationKind(StrEnum):
     RESULT_CONFIRMED = auto()
 
 
+IS_UNREAD_MESSAGE = text("kind = 'message_received' AND read_at IS NULL")
+
+
 class Notification(Base):
     __tablename__ = "notifications"
-    __table_args__ = (Index(None, "recipient_id", "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "recipient_id", "created_at", "id"),
+        Index(
+            "ix_notifications_pending_push",
+            "subject_id",
+            postgresql_where=text("pending_push_count > 0"),
+        ),
+        Index(
+            "uq_notifications_unread_message",
+            "recipient_id",
+            "subject_id",
+            unique=True,
+            postgresql_where=IS_UNREAD_MESSAGE,
+        ),
+        Index(
+            "uq_notifications_unread_group",
+            "recipient_id",
+            unique=True,
+            postgresql_where=text("kind = 'announcements_grouped' AND read_at IS NULL"),
+        ),
+        # Makes the fan-out of a new coach or announcement idempotent.
+        Index(
+            "uq_notifications_fan_out",
+            "subject_id",
+            "recipient_id",
+            unique=True,
+            postgresql_where=text(
+                "kind IN ('coach_joined', 'announcement_posted', 'announcements_grouped')"
+            ),
+        ),
+    )
 
     id: Mapped[UuidPrimaryKey]
     recipient_id: Mapped[UUID] = mapped_column(ForeignKey(Coach.id, ondelete="CASCADE"))
@@ -52,5 +85,8 @@ class Notification(Base):
     # The name or club of the actor; NULL once the actor's account is deleted.
     actor_name: Mapped[str | None]
     local_kickoff: Mapped[datetime | None] = mapped_column(DateTime(timezone=False))
-    created_at: Mapped[datetime]
+    created_at: Mapped[datetime] = mapped_column(index=True)
     read_at: Mapped[datetime | None]
+    # Above 1 only for a row that stands for several messages.
+    pending_push_count: Mapped[int] = mapped_column(server_default="0")
+    mailed_at: Mapped[datetime | None]

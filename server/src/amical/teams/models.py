@@ -2,11 +2,12 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from amical.coaches.models import Coach
+from amical.coaches.search_text import TRIGRAM_OPERATOR_CLASS, build_search_text
 from amical.core.database import Base, UuidPrimaryKey, build_enum_type
 from amical.places.regions import Region
 
@@ -81,14 +82,31 @@ class KitColor(StrEnum):
 
 class Team(Base):
     __tablename__ = "teams"
-    __table_args__ = (UniqueConstraint("coach_id", "client_id"),)
+    __table_args__ = (
+        UniqueConstraint("coach_id", "client_id"),
+        # Returns teams in order of name similarity, of distance, or of both.
+        Index(
+            "ix_teams_search",
+            text("build_unit_vector(ground_lat, ground_lng)"),
+            "search_text",
+            "region",
+            "coach_region",
+            postgresql_using="gist",
+            postgresql_ops={"search_text": TRIGRAM_OPERATOR_CLASS},
+            postgresql_where=text("NOT archived"),
+        ),
+        # Serves suggestions within a radius, and the search filters that few teams meet.
+        Index(None, "sport", "category", "ground_lat", "ground_lng"),
+    )
 
     id: Mapped[UuidPrimaryKey]
     coach_id: Mapped[UUID] = mapped_column(ForeignKey(Coach.id, ondelete="CASCADE"))
     client_id: Mapped[UUID]
     club: Mapped[str]
     name: Mapped[str]
+    # Both hold data of the coach, so that one index serves a search: see `set_search_columns`.
     search_text: Mapped[str]
+    coach_region: Mapped[Region]
     sport: Mapped[Sport]
     category: Mapped[Category]
     level: Mapped[Level]
@@ -111,6 +129,10 @@ class Team(Base):
     players: Mapped[list["Player"]] = relationship(
         cascade="all, delete-orphan", passive_deletes=True, lazy="raise", order_by="Player.number"
     )
+
+    def set_search_columns(self, coach: Coach) -> None:
+        self.search_text = build_search_text(f"{coach.full_name} {self.club} {self.name}")
+        self.coach_region = coach.region
 
 
 class Player(Base):

@@ -5,9 +5,9 @@ from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
+from amical.coaches.models import Coach
 from amical.coaches.service import lock_coach
 from amical.core.pagination import Page
-from amical.core.text import normalize_search_text
 from amical.places.locations import resolve_commune
 from amical.teams.access import get_own_team
 from amical.teams.errors import DuplicateNumberError, TeamLimitError
@@ -33,7 +33,7 @@ async def create_team(
     session: AsyncSession, coach_id: UUID, body: TeamCreation, now: datetime
 ) -> OwnTeam:
     """Create a team. A repeated `body.client_id` updates the team that it created."""
-    await lock_coach(session, coach_id)
+    coach = await lock_coach(session, coach_id)
     team = await session.scalar(
         select(Team)
         .options(selectinload(Team.players))
@@ -42,16 +42,23 @@ async def create_team(
     if team is None:
         await _check_team_limit(session, coach_id)
         team = Team(coach_id=coach_id, client_id=body.client_id, created_at=now, players=[])
-    return await _save_team(session, team, body)
+    return await _save_team(session, coach, team, body)
 
 
 async def update_team(
     session: AsyncSession, coach_id: UUID, team_id: UUID, body: TeamInput
 ) -> OwnTeam:
-    await lock_coach(session, coach_id)
+    coach = await lock_coach(session, coach_id)
     team = await get_own_team(session, coach_id, team_id)
     await session.refresh(team, ["players"])
-    return await _save_team(session, team, body)
+    return await _save_team(session, coach, team, body)
+
+
+async def refresh_search_columns(session: AsyncSession, coach_id: UUID) -> None:
+    """Copy the name and the region of the coach `coach_id` to their teams."""
+    coach = await lock_coach(session, coach_id)
+    for team in await session.scalars(select(Team).where(Team.coach_id == coach_id)):
+        team.set_search_columns(coach)
 
 
 async def _check_team_limit(session: AsyncSession, coach_id: UUID) -> None:
@@ -62,12 +69,12 @@ async def _check_team_limit(session: AsyncSession, coach_id: UUID) -> None:
         raise TeamLimitError(f"teams is limited to {MAX_TEAMS_PER_COACH} per coach")
 
 
-async def _save_team(session: AsyncSession, team: Team, body: TeamInput) -> OwnTeam:
+async def _save_team(session: AsyncSession, coach: Coach, team: Team, body: TeamInput) -> OwnTeam:
     commune = resolve_commune("groundAddress", body.ground_lat, body.ground_lng)
     _check_unique_numbers(body.players)
     for field_name, value in body.model_dump(exclude={"client_id", "pref_days", "players"}).items():
         setattr(team, field_name, value)
-    team.search_text = normalize_search_text(f"{body.club} {body.name}")
+    team.set_search_columns(coach)
     team.ground_commune = commune.name
     team.ground_department_code = commune.department_code
     team.pref_days = [day for day in Weekday if day in body.pref_days]
