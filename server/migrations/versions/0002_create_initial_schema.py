@@ -102,6 +102,37 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("first_coach_id", sa.Uuid(), nullable=False),
+        sa.Column("second_coach_id", sa.Uuid(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "first_coach_id < second_coach_id", name=op.f("ck_conversations_sorted_coaches")
+        ),
+        sa.ForeignKeyConstraint(
+            ["first_coach_id"],
+            ["coaches.id"],
+            name=op.f("fk_conversations_first_coach_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["second_coach_id"],
+            ["coaches.id"],
+            name=op.f("fk_conversations_second_coach_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint(
+            "first_coach_id",
+            "second_coach_id",
+            name=op.f("uq_conversations_first_coach_id_second_coach_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_conversations_second_coach_id"), "conversations", ["second_coach_id"], unique=False
+    )
+    op.create_table(
         "link_tokens",
         sa.Column("nonce_hash", sa.LargeBinary(), nullable=False),
         sa.Column("coach_id", sa.Uuid(), nullable=False),
@@ -803,6 +834,43 @@ def upgrade() -> None:
         op.f("ix_match_teams_team_id_kickoff"), "match_teams", ["team_id", "kickoff"], unique=False
     )
     op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"],
+            ["coaches.id"],
+            name=op.f("fk_messages_recipient_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["coaches.id"], name=op.f("fk_messages_sender_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "conversation_id", "created_at", name=op.f("uq_messages_conversation_id_created_at")
+        ),
+        sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_messages_sender_id_client_id")),
+    )
+    op.create_index(
+        op.f("ix_messages_recipient_id_read_at_sender_id"),
+        "messages",
+        ["recipient_id", "read_at", "sender_id"],
+        unique=False,
+    )
+    op.create_table(
         "players",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("team_id", sa.Uuid(), nullable=False),
@@ -869,6 +937,8 @@ def downgrade() -> None:
     )
     op.drop_table("goals")
     op.drop_table("players")
+    op.drop_index(op.f("ix_messages_recipient_id_read_at_sender_id"), table_name="messages")
+    op.drop_table("messages")
     op.drop_index(op.f("ix_match_teams_team_id_kickoff"), table_name="match_teams")
     op.drop_index(op.f("ix_match_teams_coach_id_kickoff_match_id"), table_name="match_teams")
     op.drop_table("match_teams")
@@ -920,6 +990,8 @@ def downgrade() -> None:
     op.drop_table("matches")
     op.drop_index(op.f("ix_link_tokens_coach_id"), table_name="link_tokens")
     op.drop_table("link_tokens")
+    op.drop_index(op.f("ix_conversations_second_coach_id"), table_name="conversations")
+    op.drop_table("conversations")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_table("rate_limit_counters")

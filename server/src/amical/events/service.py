@@ -21,6 +21,7 @@ class EventType(StrEnum):
     ANNOUNCEMENT_UPDATED = "announcement.updated"
     CHALLENGE_NEW = "challenge.new"
     CHALLENGE_UPDATED = "challenge.updated"
+    CONVERSATION_READ = "conversation.read"  # The subject is the other coach.
     INTEREST_NEW = "interest.new"  # The subject is the announcement.
     MATCH_UPDATED = "match.updated"
     MESSAGE_NEW = "message.new"

@@ -1,0 +1,103 @@
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import bindparam, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from amical.coaches.models import Coach
+from amical.coaches.service import lock_coaches
+from amical.coaches.visibility import get_visible_coach
+from amical.core.errors import InvalidFieldError
+from amical.core.rate_limits import RateLimit, consume_rate_limit
+from amical.events.service import EventType, publish_event
+from amical.messages.models import Conversation, Message
+from amical.messages.queries import find_sent_message
+from amical.messages.schemas import ChatMessage, MessageInput
+from amical.notifications.models import Notification, NotificationKind
+from amical.notifications.service import create_notification
+
+MESSAGE_LIMIT = RateLimit("message.send", max_hits=120, window=timedelta(minutes=1))
+
+_SELECT_CONVERSATION = select(Conversation).where(
+    Conversation.first_coach_id == bindparam("first_coach_id"),
+    Conversation.second_coach_id == bindparam("second_coach_id"),
+)
+
+
+async def send_message(
+    session: AsyncSession, sender_id: UUID, body: MessageInput, now: datetime
+) -> ChatMessage:
+    """Store and deliver a message. A repeated `body.client_id` only returns the stored one."""
+    if body.recipient_id == sender_id:
+        raise InvalidFieldError("recipientId", "recipientId must differ from the sender's id")
+    await lock_coaches(session, sender_id, body.recipient_id)
+    if stored_message := await find_sent_message(session, sender_id, body.client_id):
+        return stored_message
+    await get_visible_coach(session, sender_id, body.recipient_id)
+    await consume_rate_limit(session, MESSAGE_LIMIT, str(sender_id), now)
+
+    message = await _insert_message(session, sender_id, body, now)
+    await publish_event(session, EventType.MESSAGE_NEW, message.id, [body.recipient_id, sender_id])
+    sender = await session.get_one(Coach, sender_id)
+    await create_notification(
+        session,
+        NotificationKind.MESSAGE_RECEIVED,
+        recipient_id=body.recipient_id,
+        subject_id=sender_id,
+        actor_id=sender_id,
+        actor_name=f"{sender.first_name} {sender.last_name}",
+        now=now,
+    )
+    return ChatMessage.model_validate(message)
+
+
+async def mark_conversation_read(
+    session: AsyncSession, coach_id: UUID, other_coach_id: UUID, now: datetime
+) -> None:
+    """Mark the messages that `coach_id` received from `other_coach_id`, and their notifications."""
+    read_message_ids = await session.scalars(
+        update(Message)
+        .filter_by(recipient_id=coach_id, sender_id=other_coach_id, read_at=None)
+        .values(read_at=now)
+        .returning(Message.id)
+    )
+    if read_message_ids.first() is None:
+        return
+    await session.execute(
+        update(Notification)
+        .filter_by(
+            recipient_id=coach_id,
+            kind=NotificationKind.MESSAGE_RECEIVED,
+            subject_id=other_coach_id,
+            read_at=None,
+        )
+        .values(read_at=now)
+    )
+    await publish_event(session, EventType.CONVERSATION_READ, other_coach_id, [coach_id])
+
+
+async def _insert_message(
+    session: AsyncSession, sender_id: UUID, body: MessageInput, now: datetime
+) -> Message:
+    """Append a message to the pair's conversation. The caller has locked both coaches."""
+    first_coach_id, second_coach_id = sorted([sender_id, body.recipient_id])
+    coach_ids = {"first_coach_id": first_coach_id, "second_coach_id": second_coach_id}
+    conversation = await session.scalar(_SELECT_CONVERSATION, coach_ids)
+    if conversation is None:
+        conversation = Conversation(**coach_ids, last_message_at=now)
+        session.add(conversation)
+        await session.flush()
+    else:
+        # Keeps created_at in commit order when the clocks of two API processes differ.
+        conversation.last_message_at = max(now, conversation.last_message_at + timedelta.resolution)
+    message = Message(
+        conversation_id=conversation.id,
+        sender_id=sender_id,
+        recipient_id=body.recipient_id,
+        client_id=body.client_id,
+        text=body.text,
+        created_at=conversation.last_message_at,
+    )
+    session.add(message)
+    await session.flush()
+    return message
