@@ -708,6 +708,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_teams")),
         sa.UniqueConstraint("coach_id", "client_id", name=op.f("uq_teams_coach_id_client_id")),
+        sa.UniqueConstraint(
+            "id", "coach_id", "sport", "category", name=op.f("uq_teams_id_coach_id_sport_category")
+        ),
     )
     op.create_index(
         "ix_teams_search",
@@ -746,6 +749,191 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("alert_id", "subject_id", name=op.f("pk_alert_matches")),
     )
     op.create_index(op.f("ix_alert_matches_coach_id"), "alert_matches", ["coach_id"], unique=False)
+    op.create_table(
+        "announcements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("coach_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "sport",
+            sa.Enum("football", "futsal", "street", name="sport", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "U7",
+                "U8",
+                "U9",
+                "U10",
+                "U11",
+                "U12",
+                "U13",
+                "U14",
+                "U15",
+                "U16",
+                "U17",
+                "U18",
+                "U19",
+                "senior",
+                "veteran",
+                name="category",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "side",
+            sa.Enum("home", "away", name="side", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "matched",
+                "cancelled",
+                "expired",
+                name="announcementstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("match_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("kickoff", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("time", sa.Time(), nullable=False),
+        sa.Column("utc_offset_minutes", sa.Integer(), nullable=False),
+        sa.Column("place", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("commune", sa.Text(), nullable=False),
+        sa.Column("department_code", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["match_id"],
+            ["matches.id"],
+            name=op.f("fk_announcements_match_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["team_id", "coach_id", "sport", "category"],
+            ["teams.id", "teams.coach_id", "teams.sport", "teams.category"],
+            name=op.f("fk_announcements_team_id_coach_id_sport_category"),
+            onupdate="CASCADE",
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_announcements")),
+        sa.UniqueConstraint(
+            "team_id", "client_id", name=op.f("uq_announcements_team_id_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_announcements_coach_id_kickoff"),
+        "announcements",
+        ["coach_id", "kickoff"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_announcements_match_id"), "announcements", ["match_id"], unique=False)
+    op.create_index(
+        "ix_announcements_recent",
+        "announcements",
+        ["created_at", "id", "kickoff", "date", "lat", "lng"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(
+        "ix_announcements_recent_by_category",
+        "announcements",
+        ["sport", "category", "created_at", "id", "kickoff", "date", "lat", "lng"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(
+        "ix_announcements_soonest",
+        "announcements",
+        ["kickoff", "id", "date", "lat", "lng"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(
+        "ix_announcements_soonest_by_category",
+        "announcements",
+        ["sport", "category", "kickoff", "id", "date", "lat", "lng"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_table(
+        "challenges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("from_team_id", sa.Uuid(), nullable=False),
+        sa.Column("to_team_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "side",
+            sa.Enum("home", "away", name="side", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "declined",
+                "cancelled",
+                "expired",
+                name="challengestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("replaced_match_id", sa.Uuid(), nullable=True),
+        sa.Column("match_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("kickoff", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("time", sa.Time(), nullable=False),
+        sa.Column("utc_offset_minutes", sa.Integer(), nullable=False),
+        sa.Column("place", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("commune", sa.Text(), nullable=False),
+        sa.Column("department_code", sa.Text(), nullable=False),
+        sa.CheckConstraint("from_team_id <> to_team_id", name=op.f("ck_challenges_distinct_teams")),
+        sa.ForeignKeyConstraint(
+            ["from_team_id"],
+            ["teams.id"],
+            name=op.f("fk_challenges_from_team_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["match_id"], ["matches.id"], name=op.f("fk_challenges_match_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["replaced_match_id"],
+            ["matches.id"],
+            name=op.f("fk_challenges_replaced_match_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["to_team_id"], ["teams.id"], name=op.f("fk_challenges_to_team_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_challenges")),
+        sa.UniqueConstraint(
+            "from_team_id", "client_id", name=op.f("uq_challenges_from_team_id_client_id")
+        ),
+    )
+    op.create_index(op.f("ix_challenges_match_id"), "challenges", ["match_id"], unique=False)
+    op.create_index(
+        op.f("ix_challenges_replaced_match_id"), "challenges", ["replaced_match_id"], unique=False
+    )
+    op.create_index(op.f("ix_challenges_to_team_id"), "challenges", ["to_team_id"], unique=False)
     op.create_table(
         "match_teams",
         sa.Column("match_id", sa.Uuid(), nullable=False),
@@ -927,9 +1115,61 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("player_id IS NOT NULL"),
     )
+    op.create_table(
+        "interests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("announcement_id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("coach_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "declined",
+                "cancelled",
+                "expired",
+                name="intereststatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["announcement_id"],
+            ["announcements.id"],
+            name=op.f("fk_interests_announcement_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_interests_team_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_interests")),
+        sa.UniqueConstraint(
+            "announcement_id", "team_id", name=op.f("uq_interests_announcement_id_team_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_interests_announcement_id"),
+        "interests",
+        ["announcement_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'accepted'"),
+    )
+    op.create_index(op.f("ix_interests_coach_id"), "interests", ["coach_id"], unique=False)
+    op.create_index(op.f("ix_interests_team_id"), "interests", ["team_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_interests_team_id"), table_name="interests")
+    op.drop_index(op.f("ix_interests_coach_id"), table_name="interests")
+    op.drop_index(
+        op.f("ix_interests_announcement_id"),
+        table_name="interests",
+        postgresql_where=sa.text("status = 'accepted'"),
+    )
+    op.drop_table("interests")
     op.drop_index(
         op.f("ix_goals_player_id"),
         table_name="goals",
@@ -942,6 +1182,33 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_match_teams_team_id_kickoff"), table_name="match_teams")
     op.drop_index(op.f("ix_match_teams_coach_id_kickoff_match_id"), table_name="match_teams")
     op.drop_table("match_teams")
+    op.drop_index(op.f("ix_challenges_to_team_id"), table_name="challenges")
+    op.drop_index(op.f("ix_challenges_replaced_match_id"), table_name="challenges")
+    op.drop_index(op.f("ix_challenges_match_id"), table_name="challenges")
+    op.drop_table("challenges")
+    op.drop_index(
+        "ix_announcements_soonest_by_category",
+        table_name="announcements",
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.drop_index(
+        "ix_announcements_soonest",
+        table_name="announcements",
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.drop_index(
+        "ix_announcements_recent_by_category",
+        table_name="announcements",
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.drop_index(
+        "ix_announcements_recent",
+        table_name="announcements",
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.drop_index(op.f("ix_announcements_match_id"), table_name="announcements")
+    op.drop_index(op.f("ix_announcements_coach_id_kickoff"), table_name="announcements")
+    op.drop_table("announcements")
     op.drop_index(op.f("ix_alert_matches_coach_id"), table_name="alert_matches")
     op.drop_table("alert_matches")
     op.drop_index(op.f("ix_teams_sport_category_ground_lat_ground_lng"), table_name="teams")

@@ -1,0 +1,79 @@
+"""The open announcements and pending interests on a coach's profile, soonest first."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import bindparam, select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Bundle, aliased
+
+from amical.announcements.cards import SELECT_CARDS, VIEWER_ID
+from amical.announcements.models import IS_OPEN_ANNOUNCEMENT, Announcement, Interest, InterestStatus
+from amical.announcements.schemas import (
+    AnnouncementCard,
+    AnnouncementFields,
+    InterestSummary,
+    SentInterest,
+)
+from amical.coaches.models import Coach
+from amical.coaches.visibility import build_visible_coach_filter
+from amical.core.columns import bundle_schema_columns, list_schema_columns
+from amical.core.pagination import EARLIEST_INSTANT, Page, PageRequest
+from amical.teams.models import Team
+from amical.teams.schemas import TeamSummary
+
+_CURSOR = tuple_(bindparam("cursor_value"), bindparam("cursor_id"))
+_POSTING_TEAM = aliased(Team, name="posting_team")
+
+_SELECT_OWN_ANNOUNCEMENTS = (
+    SELECT_CARDS.where(
+        Announcement.coach_id == VIEWER_ID,
+        IS_OPEN_ANNOUNCEMENT,
+        tuple_(Announcement.kickoff, Announcement.id) > _CURSOR,
+    )
+    .order_by(Announcement.kickoff, Announcement.id)
+    .limit(bindparam("row_limit"))
+)
+
+_SELECT_OWN_INTERESTS = (
+    select(
+        *list_schema_columns(Interest, InterestSummary),
+        bundle_schema_columns("team", Team, TeamSummary),
+        Bundle(
+            "announcement",
+            *list_schema_columns(Announcement, AnnouncementFields),
+            bundle_schema_columns("team", _POSTING_TEAM, TeamSummary),
+        ),
+    )
+    .join(Interest.team)
+    .join(Interest.announcement)
+    .join(_POSTING_TEAM, _POSTING_TEAM.id == Announcement.team_id)
+    .join(Coach, Coach.id == Announcement.coach_id)
+    .where(
+        Interest.coach_id == VIEWER_ID,
+        Interest.status == InterestStatus.PENDING,
+        IS_OPEN_ANNOUNCEMENT,
+        build_visible_coach_filter(VIEWER_ID),
+        tuple_(Announcement.kickoff, Interest.id) > _CURSOR,
+    )
+    .order_by(Announcement.kickoff, Interest.id)
+    .limit(bindparam("row_limit"))
+)
+
+
+async def list_own_announcements(
+    session: AsyncSession, coach_id: UUID, paging: PageRequest, now: datetime
+) -> Page[AnnouncementCard]:
+    parameters = {"viewer_id": coach_id, "now": now, **paging.build_parameters(EARLIEST_INSTANT)}
+    result = await session.execute(_SELECT_OWN_ANNOUNCEMENTS, parameters)
+    cards = [AnnouncementCard.model_validate(row) for row in result]
+    return paging.build_page(cards, lambda card: (card.kickoff, card.id))
+
+
+async def list_own_interests(
+    session: AsyncSession, coach_id: UUID, paging: PageRequest, now: datetime
+) -> Page[SentInterest]:
+    parameters = {"viewer_id": coach_id, "now": now, **paging.build_parameters(EARLIEST_INSTANT)}
+    result = await session.execute(_SELECT_OWN_INTERESTS, parameters)
+    interests = [SentInterest.model_validate(row) for row in result]
+    return paging.build_page(interests, lambda item: (item.announcement.kickoff, item.id))

@@ -1,0 +1,124 @@
+"""The best teams to challenge for an open announcement."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import bindparam, exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from amical.announcements.models import Announcement, AnnouncementStatus, Interest
+from amical.announcements.service import get_own_announcement
+from amical.challenges.models import Challenge, ChallengeStatus
+from amical.challenges.ranking import OpponentFit, compute_ranking_cost, list_reasons
+from amical.challenges.schemas import SuggestedOpponent
+from amical.coaches.models import Coach
+from amical.coaches.schemas import CoachSummary
+from amical.coaches.visibility import build_visible_coach_filter
+from amical.core.columns import bundle_schema_columns
+from amical.core.pagination import Page
+from amical.matches.models import Match, MatchState, MatchTeam
+from amical.matches.recent_form import build_recent_form_column
+from amical.places.distance import build_bounding_box_filter, build_distance_expression
+from amical.teams.models import Level, Team, Weekday
+from amical.teams.schemas import PublicTeam
+
+SUGGESTION_COUNT = 5
+CANDIDATE_COUNT = 30
+MAX_DISTANCE_KM = 100
+MAX_LEVEL_GAP = 1
+
+_DISTANCE_KM = build_distance_expression(
+    Team.ground_lat, Team.ground_lng, bindparam("lat"), bindparam("lng")
+)
+_HAS_MATCH_THAT_DAY = exists().where(
+    MatchTeam.team_id == Team.id,
+    # This bound only shortens the index scan. The local date decides.
+    MatchTeam.kickoff > bindparam("kickoff_after"),
+    Match.id == MatchTeam.match_id,
+    Match.date == bindparam("date"),
+    Match.state != MatchState.CANCELLED,
+)
+_HAS_ANSWERED = exists().where(
+    Interest.announcement_id == bindparam("announcement_id"), Interest.team_id == Team.id
+)
+_IS_CHALLENGED_THAT_DAY = exists().where(
+    Challenge.from_team_id == bindparam("team_id"),
+    Challenge.to_team_id == Team.id,
+    Challenge.date == bindparam("date"),
+    Challenge.status != ChallengeStatus.CANCELLED,
+)
+
+_SELECT_CANDIDATES = (
+    select(
+        bundle_schema_columns("team", Team, PublicTeam),
+        bundle_schema_columns("coach", Coach, CoachSummary),
+        _DISTANCE_KM.label("distance_km"),
+        build_recent_form_column(Team.id).label("recent_form"),
+    )
+    .join_from(Team, Coach)
+    .where(
+        Team.sport == bindparam("sport"),
+        Team.category == bindparam("category"),
+        Team.level.in_(bindparam("levels", expanding=True)),
+        ~Team.archived,
+        build_bounding_box_filter(
+            Team.ground_lat, Team.ground_lng, bindparam("lat"), bindparam("lng"), MAX_DISTANCE_KM
+        ),
+        _DISTANCE_KM <= MAX_DISTANCE_KM,
+        Team.coach_id != bindparam("coach_id"),
+        build_visible_coach_filter(bindparam("coach_id")),
+        ~_HAS_MATCH_THAT_DAY,
+        ~_HAS_ANSWERED,
+        ~_IS_CHALLENGED_THAT_DAY,
+    )
+    .order_by("distance_km", Team.id)
+    .limit(CANDIDATE_COUNT)
+)
+
+
+async def list_suggested_opponents(
+    session: AsyncSession, coach_id: UUID, announcement_id: UUID, now: datetime
+) -> Page[SuggestedOpponent]:
+    announcement = await get_own_announcement(session, coach_id, announcement_id)
+    if announcement.get_status(now) is not AnnouncementStatus.OPEN:
+        return Page(items=[])
+    result = await session.execute(_SELECT_CANDIDATES, _build_parameters(announcement))
+    candidates = [(_compute_fit(announcement, row.team, row.distance_km), row) for row in result]
+    candidates.sort(key=lambda candidate: compute_ranking_cost(candidate[0]))
+    return Page(
+        items=[
+            SuggestedOpponent(**row._asdict(), reasons=list_reasons(fit))
+            for fit, row in candidates[:SUGGESTION_COUNT]
+        ]
+    )
+
+
+def _build_parameters(announcement: Announcement) -> dict[str, object]:
+    own_level = announcement.team.level
+    return {
+        "announcement_id": announcement.id,
+        "team_id": announcement.team_id,
+        "coach_id": announcement.coach_id,
+        "sport": announcement.sport,
+        "category": announcement.category,
+        "levels": [
+            level for level in Level if _compute_level_gap(own_level, level) <= MAX_LEVEL_GAP
+        ],
+        "lat": announcement.lat,
+        "lng": announcement.lng,
+        "date": announcement.date,
+        "kickoff_after": announcement.kickoff - timedelta(days=2),
+    }
+
+
+def _compute_fit(announcement: Announcement, team: PublicTeam, distance_km: float) -> OpponentFit:
+    return OpponentFit(
+        distance_km=distance_km,
+        level_gap=_compute_level_gap(announcement.team.level, team.level),
+        prefers_day=list(Weekday)[announcement.date.weekday()] in team.pref_days,
+    )
+
+
+def _compute_level_gap(level: Level, other_level: Level) -> int:
+    levels = list(Level)
+    return abs(levels.index(level) - levels.index(other_level))
