@@ -1,11 +1,15 @@
 from amical.core.rate_limits import RateLimitCounter
 from amical.messages.service import MESSAGE_LIMIT
 from tests.factories.coaches import create_coach
-from tests.factories.sockets import send_command
+from tests.factories.sockets import build_command, send_command
 
 
 def create_correspondents(api):
     return create_coach(api), create_coach(api, "Sophie", "Martin")
+
+
+def build_message_command(recipient):
+    return build_command("message.send", recipientId=recipient.id, text="Bonjour !")
 
 
 def send_message_command(sender, recipient, text="Bonjour !", **fields):
@@ -20,10 +24,13 @@ def send_message(sender, recipient, text="Bonjour !", **fields):
     return reply["message"]
 
 
+def list_messages(coach, other_coach):
+    """Return the newest 50 messages of a thread, oldest first."""
+    return coach.list_items(f"/conversations/{other_coach.id}/messages", limit=50)[::-1]
+
+
 def list_message_texts(coach, other_coach):
-    """Return the texts of the newest 50 messages of a thread, oldest first."""
-    messages = coach.list_items(f"/conversations/{other_coach.id}/messages", limit=50)
-    return [message["text"] for message in reversed(messages)]
+    return [message["text"] for message in list_messages(coach, other_coach)]
 
 
 def record_sent_messages(sender, message_count):
@@ -35,3 +42,7 @@ def record_sent_messages(sender, message_count):
     )
     with sender.api.begin_transaction() as session:
         session.add(counter)
+
+
+def mark_conversation_read(coach, other_coach):
+    coach.post(f"/conversations/{other_coach.id}/read").raise_for_status()

@@ -1,7 +1,15 @@
 import pytest
+from sqlalchemy import delete, select
 
+from amical.coaches.models import Coach
+from amical.messages.models import Conversation, Message
 from tests.factories.coaches import create_coach, insert_block
-from tests.factories.messages import create_correspondents, list_message_texts, send_message
+from tests.factories.messages import (
+    create_correspondents,
+    list_message_texts,
+    mark_conversation_read,
+    send_message,
+)
 from tests.factories.sockets import open_socket
 from tests.factories.teams import create_team
 from tests.harness import get_error
@@ -9,10 +17,6 @@ from tests.harness import get_error
 
 def get_unread_count(coach):
     return coach.get("/conversations/unread-count").raise_for_status().json()["unreadCount"]
-
-
-def mark_read(coach, other_coach):
-    coach.post(f"/conversations/{other_coach.id}/read").raise_for_status()
 
 
 def list_two_pages(coach, path):
@@ -100,7 +104,7 @@ def test_mark_read_clears_only_own_side_of_that_conversation(api):
         send_message(sender, karim)
     send_message(karim, sophie)
 
-    mark_read(karim, sophie)
+    mark_conversation_read(karim, sophie)
 
     assert (get_unread_count(karim), get_unread_count(sophie)) == (1, 1)
 
@@ -109,7 +113,7 @@ def test_mark_read_updates_other_devices_of_reader(api):
     karim, sophie = create_correspondents(api)
     send_message(sophie, karim)
     with open_socket(karim) as socket:
-        mark_read(karim, sophie)
+        mark_conversation_read(karim, sophie)
 
         assert socket.list_events()[-1] == {"type": "conversation.read", "coachId": sophie.id}
 
@@ -140,3 +144,14 @@ def test_thread_with_blocking_coach_is_not_found(api, path_suffix):
     insert_block(sophie, karim)
 
     assert get_error(karim.get(f"/conversations/{sophie.id}{path_suffix}")) == (404, "not_found")
+
+
+def test_deleting_coach_removes_conversation_and_its_messages(api):
+    karim, sophie = create_correspondents(api)
+    send_message(karim, sophie)
+    send_message(sophie, karim)
+
+    with api.begin_transaction() as session:
+        session.execute(delete(Coach).filter_by(id=karim.id))
+
+        assert session.scalars(select(Conversation.id).union(select(Message.id))).all() == []

@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 from sqlalchemy import event
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from tests.factories.coaches import create_coach
@@ -65,15 +66,22 @@ def test_rejection_of_invalid_command_repeats_client_id(socket, command_type):
     assert reply["clientId"] == client_id
 
 
-def test_failed_commit_is_rejected_with_500(api):
+@pytest.mark.parametrize(
+    ("error", "expected_rejection"),
+    [
+        (RuntimeError("simulated defect"), (500, "internal_error")),
+        (OperationalError("COMMIT", None, OSError()), (503, "service_unavailable")),
+    ],
+)
+def test_failed_commit_is_rejected_with_5xx(api, error, expected_rejection):
     karim, sophie = create_correspondents(api)
     with open_socket(karim) as socket:
 
         @event.listens_for(Session, "before_commit", once=True)
         def fail_commit(_session):
-            raise RuntimeError("simulated commit failure")
+            raise error
 
         reply = socket.send_command("message.send", recipientId=sophie.id, text="a")
 
-    assert get_rejection(reply) == (500, "internal_error")
+    assert get_rejection(reply) == expected_rejection
     assert list_message_texts(sophie, karim) == []

@@ -13,6 +13,7 @@ from amical.events.service import EventType, publish_event
 from amical.messages.models import Conversation, Message
 from amical.messages.queries import find_sent_message
 from amical.messages.schemas import ChatMessage, MessageInput
+from amical.notifications.inbox import mark_notifications_read
 from amical.notifications.models import Notification, NotificationKind
 from amical.notifications.service import create_notification
 
@@ -63,15 +64,12 @@ async def mark_conversation_read(
     )
     if read_message_ids.first() is None:
         return
-    await session.execute(
-        update(Notification)
-        .filter_by(
-            recipient_id=coach_id,
-            kind=NotificationKind.MESSAGE_RECEIVED,
-            subject_id=other_coach_id,
-            read_at=None,
-        )
-        .values(read_at=now)
+    await mark_notifications_read(
+        session,
+        coach_id,
+        now,
+        Notification.kind == NotificationKind.MESSAGE_RECEIVED,
+        Notification.subject_id == other_coach_id,
     )
     await publish_event(session, EventType.CONVERSATION_READ, other_coach_id, [coach_id])
 
