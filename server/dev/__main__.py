@@ -38,11 +38,16 @@ def main() -> None:
     parser.add_argument(
         "--temporary-database", action="store_true", help="use a new database and drop it on exit"
     )
+    parser.add_argument(
+        "--prepare-only", action="store_true", help="create and migrate the database, then exit"
+    )
     arguments = parser.parse_args()
     # uvicorn raises SIGTERM again after its shutdown; exiting normally drops the database.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())
     try:
-        if arguments.temporary_database:
+        if arguments.prepare_only:
+            prepare_database(DATABASE_URL)
+        elif arguments.temporary_database:
             with create_temporary_database() as database_url:
                 run_dev_server(database_url, arguments.host)
         else:
