@@ -1,12 +1,14 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import func, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amical.coaches.models import Coach
 from amical.coaches.service import lock_coaches
 from amical.coaches.visibility import get_visible_coach
+from amical.core.columns import list_schema_columns
 from amical.core.errors import InvalidFieldError
 from amical.core.rate_limits import RateLimit, consume_rate_limit
 from amical.events.service import EventType, publish_event
@@ -19,10 +21,18 @@ from amical.notifications.service import create_notification
 
 MESSAGE_LIMIT = RateLimit("message.send", max_hits=120, window=timedelta(minutes=1))
 
-_SELECT_CONVERSATION = select(Conversation).where(
-    Conversation.first_coach_id == bindparam("first_coach_id"),
-    Conversation.second_coach_id == bindparam("second_coach_id"),
-)
+_INSERT_CONVERSATION = insert(Conversation)
+_UPSERT_CONVERSATION = _INSERT_CONVERSATION.on_conflict_do_update(
+    index_elements=[Conversation.first_coach_id, Conversation.second_coach_id],
+    set_={
+        # Keeps the messages in commit order when the clocks of two API processes differ.
+        "last_message_at": func.greatest(
+            _INSERT_CONVERSATION.excluded.last_message_at,
+            Conversation.last_message_at + timedelta.resolution,
+        )
+    },
+).returning(Conversation.id, Conversation.last_message_at)
+_INSERT_MESSAGE = insert(Message).returning(*list_schema_columns(Message, ChatMessage))
 
 
 async def send_message(
@@ -46,10 +56,10 @@ async def send_message(
         recipient_id=body.recipient_id,
         subject_id=sender_id,
         actor_id=sender_id,
-        actor_name=f"{sender.first_name} {sender.last_name}",
+        actor_name=sender.full_name,
         now=now,
     )
-    return ChatMessage.model_validate(message)
+    return message
 
 
 async def mark_conversation_read(
@@ -76,26 +86,16 @@ async def mark_conversation_read(
 
 async def _insert_message(
     session: AsyncSession, sender_id: UUID, body: MessageInput, now: datetime
-) -> Message:
-    """Append a message to the pair's conversation. The caller has locked both coaches."""
-    first_coach_id, second_coach_id = sorted([sender_id, body.recipient_id])
-    coach_ids = {"first_coach_id": first_coach_id, "second_coach_id": second_coach_id}
-    conversation = await session.scalar(_SELECT_CONVERSATION, coach_ids)
-    if conversation is None:
-        conversation = Conversation(**coach_ids, last_message_at=now)
-        session.add(conversation)
-        await session.flush()
-    else:
-        # Keeps created_at in commit order when the clocks of two API processes differ.
-        conversation.last_message_at = max(now, conversation.last_message_at + timedelta.resolution)
-    message = Message(
-        conversation_id=conversation.id,
-        sender_id=sender_id,
-        recipient_id=body.recipient_id,
-        client_id=body.client_id,
-        text=body.text,
-        created_at=conversation.last_message_at,
+) -> ChatMessage:
+    """Append a message to the conversation of the two coaches, which the first one creates."""
+    first_id, second_id = sorted([sender_id, body.recipient_id])
+    conversations = await session.execute(
+        _UPSERT_CONVERSATION,
+        {"first_coach_id": first_id, "second_coach_id": second_id, "last_message_at": now},
     )
-    session.add(message)
-    await session.flush()
-    return message
+    conversation_id, created_at = conversations.one()
+    columns = {"conversation_id": conversation_id, "sender_id": sender_id, "created_at": created_at}
+    messages = await session.execute(
+        _INSERT_MESSAGE, columns | body.model_dump(include=set(MessageInput.model_fields))
+    )
+    return ChatMessage.model_validate(messages.one())

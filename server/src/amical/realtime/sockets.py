@@ -60,12 +60,13 @@ async def _exchange_frames(
 ) -> None:
     """Return when the client disconnects or `subscription` gets a close code."""
     async with asyncio.TaskGroup() as group:
-        tasks: list[asyncio.Task[object]] = [
+        tasks = [
             group.create_task(_answer_frames(websocket, context, token)),
             group.create_task(_send_events(websocket, subscription)),
-            group.create_task(subscription.is_close_requested.wait()),
         ]
-        await asyncio.wait(tasks, return_when=asyncio.FIRST_COMPLETED)
+        await asyncio.wait(
+            [subscription.close_request, *tasks], return_when=asyncio.FIRST_COMPLETED
+        )
         for task in tasks:
             task.cancel()
 

@@ -26,7 +26,7 @@ class Subscription:
         self.session_token_id = session_token_id
         self.send_queue: asyncio.Queue[str] = asyncio.Queue(SEND_QUEUE_SIZE)
         self.close_code: CloseCode | None = None
-        self.is_close_requested = asyncio.Event()
+        self.close_request: asyncio.Future[None] = asyncio.get_running_loop().create_future()
 
     def enqueue_frame(self, frame_json: str) -> None:
         if self.send_queue.full():
@@ -37,7 +37,7 @@ class Subscription:
     def request_close(self, code: CloseCode) -> None:
         if self.close_code is None:
             self.close_code = code
-            self.is_close_requested.set()
+            self.close_request.set_result(None)
 
 
 class SubscriptionRegistry:
