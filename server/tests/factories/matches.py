@@ -10,6 +10,7 @@ from amical.matches.schemas import ScoreReportInput
 from amical.matches.service import build_match
 from amical.teams.models import Team
 from tests.factories.coaches import CoachClient, create_coach
+from tests.factories.sockets import send_command
 from tests.factories.teams import MONTREUIL, create_team
 
 HOME_PLAYERS = [{"name": "Inès", "number": 7}, {"name": "Noah", "number": 9}]
@@ -81,3 +82,9 @@ def get_match(coach, match_id):
 def report_score(coach, match_id, home_score, away_score):
     body = {"homeScore": home_score, "awayScore": away_score}
     return coach.put(f"/matches/{match_id}/score-report", json=body)
+
+
+def add_goal(coach, match, **fields):
+    """Send `goal.add`, for the home team by default, and return the reply."""
+    defaults = {"matchId": match.id, "teamId": match.home_team["id"]}
+    return send_command(coach, "goal.add", **defaults | fields)

@@ -1,4 +1,4 @@
-"""Row locks on matches.
+"""Permission checks and row locks on matches.
 
 Every write to a match, its teams or its goals holds the match's row lock. Blocking, archiving and
 account deletion take it too, so a command on an existing match needs no lock on its coaches.
@@ -9,6 +9,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
 
 from amical.core.errors import NotFoundError
 from amical.matches.models import Match
@@ -39,5 +40,20 @@ async def lock_matches(session: AsyncSession, *conditions: ColumnElement[bool]) 
 async def lock_own_match(session: AsyncSession, coach_id: UUID, match_id: UUID) -> Match:
     matches = await lock_matches(session, Match.id == match_id, build_coach_filter(coach_id))
     if not matches:
-        raise NotFoundError(f"Match {match_id} not found among the matches of coach {coach_id}")
+        raise build_not_found_error(coach_id, match_id)
     return matches[0]
+
+
+async def get_own_match(session: AsyncSession, coach_id: UUID, match_id: UUID) -> Match:
+    match = await session.scalar(
+        select(Match)
+        .options(joinedload(Match.teams))
+        .where(Match.id == match_id, build_coach_filter(coach_id))
+    )
+    if match is None:
+        raise build_not_found_error(coach_id, match_id)
+    return match
+
+
+def build_not_found_error(coach_id: UUID, match_id: UUID) -> NotFoundError:
+    return NotFoundError(f"Match {match_id} not found among the matches of coach {coach_id}")

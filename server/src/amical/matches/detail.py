@@ -12,7 +12,7 @@ from amical.coaches.models import Coach
 from amical.coaches.schemas import CoachSummary
 from amical.coaches.visibility import build_visible_coach_filter
 from amical.core.columns import bundle_schema_columns
-from amical.core.errors import NotFoundError
+from amical.matches.access import build_not_found_error
 from amical.matches.models import Goal, Match, MatchState, MatchTeam, Side
 from amical.matches.schemas import MatchDetail, MatchGoal, MatchPlayer, MatchSummary
 from amical.matches.summaries import OPPONENT_TEAM, OWN_TEAM, SELECT_SUMMARIES, build_match_summary
@@ -62,7 +62,7 @@ async def get_match_detail(
     parameters = {"coach_id": coach_id, "match_id": match_id}
     rows = (await session.execute(_SELECT_MATCH_WITH_GOALS, parameters)).all()
     if not rows:
-        raise NotFoundError(f"Match {match_id} not found among the matches of coach {coach_id}")
+        raise build_not_found_error(coach_id, match_id)
     match_row = rows[0]
     match = build_match_summary(match_row, now)
     goals = [row.Goal for row in rows if row.Goal is not None]

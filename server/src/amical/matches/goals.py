@@ -31,9 +31,8 @@ async def add_goal(session: AsyncSession, coach_id: UUID, body: GoalInput, now: 
 
     scorer = await _lock_scorer(session, body)
     _change_score(match, side, 1)
-    session.add(
+    match.goals.add(
         Goal(
-            match_id=match.id,
             client_id=body.client_id,
             side=side,
             entered_by_side=match.get_own_team(coach_id).side,

@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, UniqueConstraint, text
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, WriteOnlyMapped, mapped_column, relationship
 
 from amical.coaches.models import Coach
 from amical.core.database import Base, UuidPrimaryKey
@@ -80,6 +80,7 @@ class Match(ScheduleColumns, Base):
     teams: Mapped[list["MatchTeam"]] = relationship(
         cascade="all, delete-orphan", passive_deletes=True, lazy="selectin"
     )
+    goals: WriteOnlyMapped["Goal"] = relationship(passive_deletes=True)
 
     def get_own_team(self, coach_id: UUID) -> "MatchTeam":
         return next(team for team in self.teams if team.coach_id == coach_id)

@@ -17,6 +17,7 @@ from amical.matches.models import (
 )
 
 START_LEAD_TIME = timedelta(minutes=30)
+MAX_MATCH_DURATION = timedelta(hours=4)
 MAX_MINUTE = 120
 
 _STATE_ERRORS: dict[MatchState, type[ConflictError]] = {
@@ -64,40 +65,44 @@ def start_clock(clock: MatchClock, now: datetime) -> MatchClock:
 
 
 def pause_clock(clock: MatchClock, now: datetime) -> MatchClock:
-    _check_started(clock, "pause")
+    paused_at = _resolve_command_time(clock, "pause", now)
     if clock.state is not MatchState.LIVE:
         return clock
-    return replace(clock, state=MatchState.PAUSED, paused_at=now)
+    return replace(clock, state=MatchState.PAUSED, paused_at=paused_at)
 
 
 def resume_clock(clock: MatchClock, now: datetime) -> MatchClock:
-    _check_started(clock, "resume")
+    resumed_at = _resolve_command_time(clock, "resume", now)
     if clock.paused_at is None:
         return clock
     # `now` is read before the row lock, so it can precede a concurrent pause.
-    pause_ms = max((now - clock.paused_at) // timedelta(milliseconds=1), 0)
+    pause_ms = max((resumed_at - clock.paused_at) // timedelta(milliseconds=1), 0)
     return replace(
         clock, state=MatchState.LIVE, paused_at=None, paused_ms=clock.paused_ms + pause_ms
     )
 
 
 def end_clock(clock: MatchClock, now: datetime) -> MatchClock:
-    _check_started(clock, "end")
+    ended_at = _resolve_command_time(clock, "end", now)
     if clock.state not in IN_PROGRESS_STATES:
         return clock
-    return replace(resume_clock(clock, now), state=MatchState.ENDED, ended_at=now)
+    return replace(resume_clock(clock, ended_at), state=MatchState.ENDED, ended_at=ended_at)
 
 
-def _check_started(clock: MatchClock, action: str) -> None:
+def _resolve_command_time(clock: MatchClock, action: str, now: datetime) -> datetime:
+    """Return when `action` takes effect on a started match: at its automatic end at the latest."""
     if clock.started_at is None:
         raise build_state_error(clock.state, action)
+    return min(now, clock.started_at + MAX_MATCH_DURATION)
 
 
 def compute_minute(clock: MatchClock, now: datetime) -> int | None:
     """Return the displayed minute, or None for a match that was never started."""
     if clock.started_at is None:
         return None
-    stopped_at = clock.ended_at or clock.paused_at or now
+    stopped_at = (
+        clock.ended_at or clock.paused_at or min(now, clock.started_at + MAX_MATCH_DURATION)
+    )
     elapsed = stopped_at - clock.started_at - timedelta(milliseconds=clock.paused_ms)
     return min(max(elapsed // timedelta(minutes=1), 0) + 1, MAX_MINUTE)
 

@@ -1,0 +1,5 @@
+from amical.core.errors import InvalidFieldError
+
+
+class UnknownPlayerError(InvalidFieldError):
+    code = "unknown_player"
