@@ -1078,6 +1078,19 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "appearances",
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("player_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["match_id"], ["matches.id"], name=op.f("fk_appearances_match_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["player_id"], ["players.id"], name=op.f("fk_appearances_player_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("match_id", "player_id", name=op.f("pk_appearances")),
+    )
+    op.create_index(op.f("ix_appearances_player_id"), "appearances", ["player_id"], unique=False)
+    op.create_table(
         "goals",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("match_id", sa.Uuid(), nullable=False),
@@ -1176,6 +1189,8 @@ def downgrade() -> None:
         postgresql_where=sa.text("player_id IS NOT NULL"),
     )
     op.drop_table("goals")
+    op.drop_index(op.f("ix_appearances_player_id"), table_name="appearances")
+    op.drop_table("appearances")
     op.drop_table("players")
     op.drop_index(op.f("ix_messages_recipient_id_read_at_sender_id"), table_name="messages")
     op.drop_table("messages")
