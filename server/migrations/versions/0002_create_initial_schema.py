@@ -842,28 +842,28 @@ def upgrade() -> None:
     op.create_index(
         "ix_announcements_recent",
         "announcements",
-        ["created_at", "id", "kickoff", "date", "lat", "lng"],
+        ["created_at", "id", "kickoff", "date", "lat", "lng", "coach_id"],
         unique=False,
         postgresql_where=sa.text("status = 'open'"),
     )
     op.create_index(
         "ix_announcements_recent_by_category",
         "announcements",
-        ["sport", "category", "created_at", "id", "kickoff", "date", "lat", "lng"],
+        ["sport", "category", "created_at", "id", "kickoff", "date", "lat", "lng", "coach_id"],
         unique=False,
         postgresql_where=sa.text("status = 'open'"),
     )
     op.create_index(
         "ix_announcements_soonest",
         "announcements",
-        ["kickoff", "id", "date", "lat", "lng"],
+        ["kickoff", "id", "created_at", "date", "lat", "lng", "coach_id"],
         unique=False,
         postgresql_where=sa.text("status = 'open'"),
     )
     op.create_index(
         "ix_announcements_soonest_by_category",
         "announcements",
-        ["sport", "category", "kickoff", "id", "date", "lat", "lng"],
+        ["sport", "category", "kickoff", "id", "created_at", "date", "lat", "lng", "coach_id"],
         unique=False,
         postgresql_where=sa.text("status = 'open'"),
     )

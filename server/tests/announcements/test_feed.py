@@ -137,6 +137,17 @@ def test_radius_excludes_the_corners_of_its_bounding_box(api, viewer):
     assert list_feed_values(viewer, radiusKm=10) == [inside_id]
 
 
+def test_hidden_announcements_do_not_shorten_a_page(api, viewer):
+    visible_id = post_as_new_coach(api)
+    poster, team = create_opponent(api)
+    for _ in range(3):
+        create_announcement(poster, team)
+
+    insert_block(viewer, poster)
+
+    assert list_feed_values(viewer, limit=1) == [visible_id]
+
+
 def test_zero_radius_is_rejected(viewer):
     response = viewer.get("/announcements", params={"radiusKm": 0})
 

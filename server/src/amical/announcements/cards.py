@@ -5,6 +5,8 @@ from uuid import UUID
 
 from sqlalchemy import (
     BindParameter,
+    ColumnElement,
+    Label,
     Select,
     and_,
     bindparam,
@@ -24,7 +26,9 @@ from amical.teams.schemas import TeamSummary
 
 VIEWER_ID: BindParameter[UUID] = bindparam("viewer_id")
 
-_SELECT_VIEWER_TEAMS = select(Team).where(Team.coach_id == VIEWER_ID, ~Team.archived)
+_SELECT_VIEWER_TEAMS = select(
+    Team.sport, Team.category, Team.level, Team.ground_lat, Team.ground_lng
+).where(Team.coach_id == VIEWER_ID, ~Team.archived)
 FIRST_TEAM = aliased(
     Team, _SELECT_VIEWER_TEAMS.order_by(Team.created_at, Team.id).limit(1).subquery("first_team")
 )
@@ -33,17 +37,21 @@ SELECTED_TEAM = aliased(
 )
 
 
+def build_distance_column(team: type[Team]) -> Label[float]:
+    """Select the distance from the ground of `team` to the announced place."""
+    return build_distance_expression(
+        team.ground_lat, team.ground_lng, Announcement.lat, Announcement.lng
+    ).label("distance_km")
+
+
 def select_card_columns(
-    announcement: type[Announcement], viewer_team: type[Team]
+    viewer_team: type[Team], distance_km: ColumnElement[float]
 ) -> Select[*tuple[Any, ...]]:
-    """Select the columns of a card. The caller joins `announcement`, `Team` and `viewer_team`."""
+    """Select the columns of a card. The caller joins `Announcement`, `Team` and `viewer_team`."""
     is_pending_interest = and_(
-        Interest.announcement_id == announcement.id, Interest.status == InterestStatus.PENDING
+        Interest.announcement_id == Announcement.id, Interest.status == InterestStatus.PENDING
     )
     interest_count = select(func.count(Interest.coach_id.distinct())).where(is_pending_interest)
-    distance_km = build_distance_expression(
-        viewer_team.ground_lat, viewer_team.ground_lng, announcement.lat, announcement.lng
-    )
     is_same_level = and_(
         Team.coach_id != VIEWER_ID,
         Team.sport == viewer_team.sport,
@@ -51,9 +59,9 @@ def select_card_columns(
         Team.level == viewer_team.level,
     )
     return select(
-        *list_schema_columns(announcement, AnnouncementFields),
+        *list_schema_columns(Announcement, AnnouncementFields),
         bundle_schema_columns("team", Team, TeamSummary),
-        distance_km.label("distance_km"),
+        distance_km,
         is_same_level.is_(True).label("is_same_level"),
         interest_count.label("interest_count"),
         (Team.coach_id == VIEWER_ID).label("is_own"),
@@ -62,7 +70,7 @@ def select_card_columns(
 
 
 SELECT_CARDS = (
-    select_card_columns(Announcement, FIRST_TEAM)
+    select_card_columns(FIRST_TEAM, build_distance_column(FIRST_TEAM))
     .join_from(Announcement, Team)
     .outerjoin(FIRST_TEAM, true())
 )

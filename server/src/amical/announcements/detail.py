@@ -7,7 +7,7 @@ from sqlalchemy import and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, contains_eager
 
-from amical.announcements.cards import SELECT_CARDS, VIEWER_ID
+from amical.announcements.cards import SELECT_CARDS, VIEWER_ID, build_distance_column
 from amical.announcements.models import Announcement, AnnouncementStatus, Interest, InterestStatus
 from amical.announcements.schemas import (
     AnnouncementDetail,
@@ -25,7 +25,6 @@ from amical.core.settings import Settings
 from amical.matches.models import MatchTeam
 from amical.matches.pairing import build_warnings_column
 from amical.matches.recent_form import build_recent_form_column
-from amical.places.distance import build_distance_expression
 from amical.teams.models import Team
 
 SHARE_PATH = "/a/{id}"
@@ -33,9 +32,7 @@ SHARE_PATH = "/a/{id}"
 _IS_REQUESTED = Announcement.id == bindparam("announcement_id")
 _COACH = bundle_schema_columns("coach", Coach, CoachSummary)
 _RECENT_FORM = build_recent_form_column(Team.id).label("recent_form")
-_GROUND_DISTANCE = build_distance_expression(
-    Team.ground_lat, Team.ground_lng, Announcement.lat, Announcement.lng
-).label("distance_km")
+_GROUND_DISTANCE = build_distance_column(Team)
 _MATCH_ID = (
     select(MatchTeam.match_id)
     .where(MatchTeam.match_id == Announcement.match_id, MatchTeam.coach_id == VIEWER_ID)

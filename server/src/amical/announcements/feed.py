@@ -10,14 +10,20 @@ from sqlalchemy import Executable, Select, UnaryExpression, bindparam, select, t
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from amical.announcements.cards import FIRST_TEAM, SELECTED_TEAM, VIEWER_ID, select_card_columns
+from amical.announcements.cards import (
+    FIRST_TEAM,
+    SELECTED_TEAM,
+    VIEWER_ID,
+    build_distance_column,
+    select_card_columns,
+)
 from amical.announcements.models import IS_OPEN_ANNOUNCEMENT, Announcement
 from amical.announcements.schemas import AnnouncementCard
 from amical.coaches.models import Coach
 from amical.coaches.visibility import build_visible_coach_filter
 from amical.core.pagination import EARLIEST_INSTANT, LATEST_INSTANT, Page, PageRequest
 from amical.matches.schedule import MAX_DAYS_AHEAD
-from amical.places.distance import build_bounding_box_filter, build_distance_expression
+from amical.places.distance import build_bounding_box_filter
 from amical.teams.models import Team
 
 # Older announcements have all expired, so a scan by creation time stops there.
@@ -67,47 +73,54 @@ async def list_feed(
 def _build_feed_statement(sort: AnnouncementSort, has_team: bool, has_radius: bool) -> Executable:
     """Build the statement for one combination of filters, so that each gets its own plan.
 
-    The page is a lateral subquery: the viewer's team bounds its index scan, and the card columns
-    are computed only for the rows that it returns.
+    The candidates are sorted in a subquery of their own, so that the joins and the card columns
+    run only until the page is full.
     """
     viewer = aliased(Coach, name="viewer")
     viewer_team = SELECTED_TEAM if has_team else FIRST_TEAM
-    page = _select_page(sort)
+    statement = _select_candidates(sort).add_columns(build_distance_column(viewer_team))
     if has_team:
-        page = page.where(
+        statement = statement.where(
             Announcement.sport == viewer_team.sport, Announcement.category == viewer_team.category
         )
     if has_radius:
         points = Announcement.lat, Announcement.lng, viewer_team.ground_lat, viewer_team.ground_lng
-        page = page.where(
-            build_bounding_box_filter(*points, bindparam("radius_km")),
-            build_distance_expression(*points) <= bindparam("radius_km"),
-        )
-    announcement = aliased(Announcement, page.lateral("page"))
+        statement = statement.where(build_bounding_box_filter(*points, bindparam("radius_km")))
+    candidates = statement.correlate(viewer_team).subquery("candidates")
+    page = (
+        select(candidates.c.id, candidates.c.distance_km)
+        .join(Coach, Coach.id == candidates.c.coach_id)
+        .where(build_visible_coach_filter(VIEWER_ID))
+        .where(candidates.c.distance_km <= bindparam("radius_km") if has_radius else true())
+        .order_by(*_list_sort_columns(aliased(Announcement, candidates), sort))
+        .limit(bindparam("row_limit"))
+        .lateral("page")
+    )
     return (
-        select_card_columns(announcement, viewer_team)
+        select_card_columns(viewer_team, page.c.distance_km)
         .select_from(viewer)
         .outerjoin(viewer_team, true())
-        .join(announcement, true())
-        .join(Team, Team.id == announcement.team_id)
+        .join(page, true())
+        .join(Announcement, Announcement.id == page.c.id)
+        .join(Team, Team.id == Announcement.team_id)
         .where(viewer.id == VIEWER_ID)
-        .order_by(*_list_sort_columns(announcement, sort))
+        .order_by(*_list_sort_columns(Announcement, sort))
     )
 
 
-def _select_page(sort: AnnouncementSort) -> Select[Announcement]:
+def _select_candidates(sort: AnnouncementSort) -> Select[UUID, UUID, datetime, datetime]:
+    """Select the open announcements after the cursor, from the columns of the feed indexes."""
     cursor = tuple_(bindparam("cursor_value"), bindparam("cursor_id"))
     statement = (
-        select(Announcement)
-        .join(Coach, Coach.id == Announcement.coach_id)
+        select(
+            Announcement.id, Announcement.coach_id, Announcement.kickoff, Announcement.created_at
+        )
         .where(
             IS_OPEN_ANNOUNCEMENT,
             Announcement.date.between(bindparam("date_from"), bindparam("date_to")),
             Announcement.coach_id.is_distinct_from(bindparam("excluded_coach_id")),
-            build_visible_coach_filter(VIEWER_ID),
         )
         .order_by(*_list_sort_columns(Announcement, sort))
-        .limit(bindparam("row_limit"))
     )
     if sort is AnnouncementSort.SOONEST:
         return statement.where(tuple_(Announcement.kickoff, Announcement.id) > cursor)

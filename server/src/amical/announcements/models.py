@@ -40,10 +40,11 @@ class InterestStatus(StrEnum):
 
 
 def _build_feed_index(name: str, *leading_columns: str) -> Index:
-    """Return an index that yields rows in feed order and checks the filters without the table."""
+    """Return an index in feed order that covers the feed's filters, for an index-only scan."""
+    covered_columns = ("id", "kickoff", "created_at", "date", "lat", "lng", "coach_id")
     return Index(
         f"ix_announcements_{name}",
-        *(*leading_columns, "date", "lat", "lng"),
+        *dict.fromkeys(leading_columns + covered_columns),
         postgresql_where=text("status = 'open'"),
     )
 
@@ -59,10 +60,10 @@ class Announcement(ScheduleColumns, Base):
         ),
         UniqueConstraint("team_id", "client_id"),
         Index(None, "coach_id", "kickoff"),
-        _build_feed_index("recent", "created_at", "id", "kickoff"),
-        _build_feed_index("soonest", "kickoff", "id"),
-        _build_feed_index("recent_by_category", "sport", "category", "created_at", "id", "kickoff"),
-        _build_feed_index("soonest_by_category", "sport", "category", "kickoff", "id"),
+        _build_feed_index("recent", "created_at"),
+        _build_feed_index("soonest", "kickoff"),
+        _build_feed_index("recent_by_category", "sport", "category", "created_at"),
+        _build_feed_index("soonest_by_category", "sport", "category", "kickoff"),
     )
 
     id: Mapped[UuidPrimaryKey]

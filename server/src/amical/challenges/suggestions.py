@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import Double, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amical.announcements.models import Announcement, AnnouncementStatus, Interest
@@ -27,8 +27,22 @@ CANDIDATE_COUNT = 30
 MAX_DISTANCE_KM = 100
 MAX_LEVEL_GAP = 1
 
-_DISTANCE_KM = build_distance_expression(
-    Team.ground_lat, Team.ground_lng, bindparam("lat"), bindparam("lng")
+_POINTS = (
+    Team.ground_lat,
+    Team.ground_lng,
+    bindparam("lat", type_=Double[float]()),
+    bindparam("lng", type_=Double[float]()),
+)
+# Sorted in a subquery, so that the other conditions are checked only until enough teams meet them.
+_NEAREST_TEAMS = (
+    select(Team.id, build_distance_expression(*_POINTS).label("distance_km"))
+    .where(
+        Team.sport == bindparam("sport"),
+        Team.category == bindparam("category"),
+        build_bounding_box_filter(*_POINTS, MAX_DISTANCE_KM),
+    )
+    .order_by("distance_km")
+    .subquery("nearest_teams")
 )
 _HAS_MATCH_THAT_DAY = exists().where(
     MatchTeam.team_id == Team.id,
@@ -52,26 +66,22 @@ _SELECT_CANDIDATES = (
     select(
         bundle_schema_columns("team", Team, PublicTeam),
         bundle_schema_columns("coach", Coach, CoachSummary),
-        _DISTANCE_KM.label("distance_km"),
+        _NEAREST_TEAMS.c.distance_km,
         build_recent_form_column(Team.id).label("recent_form"),
     )
-    .join_from(Team, Coach)
+    .join_from(_NEAREST_TEAMS, Team, Team.id == _NEAREST_TEAMS.c.id)
+    .join(Coach, Coach.id == Team.coach_id)
     .where(
-        Team.sport == bindparam("sport"),
-        Team.category == bindparam("category"),
+        _NEAREST_TEAMS.c.distance_km <= MAX_DISTANCE_KM,
         Team.level.in_(bindparam("levels", expanding=True)),
         ~Team.archived,
-        build_bounding_box_filter(
-            Team.ground_lat, Team.ground_lng, bindparam("lat"), bindparam("lng"), MAX_DISTANCE_KM
-        ),
-        _DISTANCE_KM <= MAX_DISTANCE_KM,
         Team.coach_id != bindparam("coach_id"),
         build_visible_coach_filter(bindparam("coach_id")),
         ~_HAS_MATCH_THAT_DAY,
         ~_HAS_ANSWERED,
         ~_IS_CHALLENGED_THAT_DAY,
     )
-    .order_by("distance_km", Team.id)
+    .order_by(_NEAREST_TEAMS.c.distance_km)
     .limit(CANDIDATE_COUNT)
 )
 
