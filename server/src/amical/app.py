@@ -5,7 +5,9 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
 
+from amical.account.pages import router as account_pages_router
 from amical.account.router import router as account_router
 from amical.announcements.router import router as announcements_router
 from amical.auth.pages import router as auth_pages_router
@@ -27,6 +29,7 @@ from amical.realtime.router import router as realtime_router
 from amical.search.router import router as search_router
 from amical.statistics.router import router as statistics_router
 from amical.teams.router import router as teams_router
+from amical.website.router import router as website_router
 
 ROUTERS = [
     health_router,
@@ -44,7 +47,9 @@ ROUTERS = [
     search_router,
     moderation_router,
     account_router,
+    account_pages_router,
     realtime_router,
+    website_router,
 ]
 
 
@@ -71,4 +76,5 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    app.mount("/static", StaticFiles(packages=[("amical", "static")]))
     return app

@@ -28,7 +28,6 @@ CRON_JOBS: list[CronJob] = [
     *matches_jobs.CRON_JOBS,
     *search_jobs.CRON_JOBS,
     *moderation_jobs.CRON_JOBS,
-    *account_jobs.CRON_JOBS,
 ]
 
 

@@ -13,6 +13,7 @@ from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amical.core.context import AppContext
+from amical.core.localization import Language
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:
@@ -37,9 +38,16 @@ async def get_client_ip_address(request: Request) -> str:
     return request.client.host if request.client else ""
 
 
+async def get_page_language(request: Request, language: str = "") -> Language:
+    """Return the `language` query parameter, else the browser's first language, else French."""
+    language_tag = language or request.headers.get("accept-language", "")
+    return Language.EN if language_tag.lower().startswith(Language.EN) else Language.FR
+
+
 ClientIpAddress = Annotated[str, Depends(get_client_ip_address)]
 Context = Annotated[AppContext, Depends(get_context)]
 Now = Annotated[datetime, Depends(get_now)]
+PageLanguage = Annotated[Language, Depends(get_page_language)]
 # The `{id}` segment of a route, under a parameter name that says what it identifies.
 PathId = Annotated[UUID, Path(alias="id")]
 # The function scope commits before the response is sent, so a failed commit is never a 2xx.

@@ -15,7 +15,7 @@ from fastapi import Depends, Query
 from pydantic import AwareDatetime, FiniteFloat, TypeAdapter
 
 from amical.core.errors import InvalidFieldError
-from amical.core.schemas import ResponseModel
+from amical.core.schemas import SINGLE_LINE, ResponseModel
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 50
@@ -67,7 +67,7 @@ def _decode_cursor(cursor: str) -> SortKey:
 
 
 async def get_page_request(
-    cursor: Annotated[str | None, Query(max_length=200)] = None,
+    cursor: Annotated[str | None, Query(max_length=200), SINGLE_LINE] = None,
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
 ) -> PageRequest:
     return PageRequest(cursor, limit)

@@ -1,9 +1,12 @@
 from fastapi import APIRouter
 
+from amical.account.teams import check_sport_change
 from amical.auth.dependencies import CurrentCoachId
 from amical.core.dependencies import Now, PathId, Session
 from amical.core.pagination import Page
+from amical.search.profile_changes import record_profile_change
 from amical.teams import service
+from amical.teams.models import Team
 from amical.teams.schemas import OwnTeam, TeamCreation, TeamInput
 
 router = APIRouter(tags=["teams"])
@@ -18,11 +21,16 @@ async def list_own_teams(session: Session, coach_id: CurrentCoachId) -> Page[Own
 async def create_team(
     body: TeamCreation, session: Session, coach_id: CurrentCoachId, now: Now
 ) -> OwnTeam:
+    # A repeated `client_id` updates the team that it created.
+    await check_sport_change(session, coach_id, Team.client_id == body.client_id, body.sport, now)
+    await record_profile_change(session, coach_id, now)
     return await service.create_team(session, coach_id, body, now)
 
 
 @router.put("/teams/{id}")
 async def update_team(
-    team_id: PathId, body: TeamInput, session: Session, coach_id: CurrentCoachId
+    team_id: PathId, body: TeamInput, session: Session, coach_id: CurrentCoachId, now: Now
 ) -> OwnTeam:
+    await check_sport_change(session, coach_id, Team.id == team_id, body.sport, now)
+    await record_profile_change(session, coach_id, now)
     return await service.update_team(session, coach_id, team_id, body)
