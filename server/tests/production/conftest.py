@@ -1,12 +1,15 @@
 import ssl
 from contextlib import ExitStack
+from datetime import UTC, datetime
 from uuid import uuid4
 
 import httpx2
 import pytest
 import trustme
+from pydantic import SecretStr
 
-from tests.production.servers import AMICAL_COMMAND, LoggedProcess, SmtpServer, find_free_port
+from tests.processes import ApiProcess, build_environment
+from tests.production.servers import LoggedProcess, SmtpServer, find_free_port
 
 
 @pytest.fixture
@@ -36,17 +39,8 @@ def redis_port():
 @pytest.fixture(autouse=True)
 def environment(api, smtp_server, redis_port, monkeypatch):
     """Sets the environment variables of a deployment, and returns them."""
-    variables = {
-        "DATABASE_URL": api.context.settings.database_url.get_secret_value(),
-        "SECRET_KEY": "secret-key-of-the-production-tests",
-        "PUBLIC_URL": "https://amical.example.org",
-        "OPERATOR_NAME": "Association Amical",
-        "OPERATOR_EMAIL": "operator@example.org",
-        "REDIS_URL": f"redis://127.0.0.1:{redis_port}",
-        "SMTP_HOST": "127.0.0.1",
-        "SMTP_PORT": str(smtp_server.port),
-        "MAIL_FROM": "no-reply@example.org",
-    }
+    database_url = api.context.settings.database_url.get_secret_value()
+    variables = build_environment(database_url, redis_port, smtp_server.port)
     for name, value in variables.items():
         monkeypatch.setenv(name, value)
     return variables
@@ -66,18 +60,17 @@ def start_process(tmp_path):
 
 
 @pytest.fixture
-def api_port():
-    return find_free_port()
+def api_process(api, environment, tmp_path, monkeypatch):
+    # `api` prepares data and runs jobs for the process, so it takes the same time and secret key.
+    monkeypatch.setattr(api.context.settings, "secret_key", SecretStr(environment["SECRET_KEY"]))
+    api.clock.current_time = datetime.now(UTC)
+    with ApiProcess(environment["DATABASE_URL"], tmp_path) as process:
+        process.wait_for_log("running on")
+        yield process
 
 
 @pytest.fixture
-def api_process(start_process, api_port):
-    return start_process(AMICAL_COMMAND, "serve", f"--port={api_port}", ready_text="running on")
-
-
-@pytest.fixture
-def production_api(api_process, api_port):
-    with httpx2.Client(
-        base_url=f"http://127.0.0.1:{api_port}", timeout=30, trust_env=False
-    ) as client:
+def production_api(api_process):
+    base_url = f"http://127.0.0.1:{api_process.port}"
+    with httpx2.Client(base_url=base_url, timeout=30, trust_env=False) as client:
         yield client

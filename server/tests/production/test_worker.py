@@ -93,6 +93,17 @@ def test_mail_is_sent_after_database_outage(smtp_server, start_redis, start_work
         assert smtp_server.wait_for_message()["To"] == EMAIL
 
 
+def test_log_of_failed_mail_holds_no_address_or_link(api, smtp_server, start_redis, start_worker):
+    smtp_server.recipient_reply = f"450 <{EMAIL}> is greylisted"
+    register_coach(api)
+    start_redis()
+
+    log = start_worker(ready_text="Recipient refused with SMTP code 450").read_log()
+
+    assert EMAIL not in log
+    assert "token=" not in log
+
+
 def test_worker_runs_cron_jobs(api, start_redis, start_worker):
     with api.begin_transaction() as session:
         session.add(RateLimitCounter(key="expired", hit_count=1, expires_at=EARLIEST_INSTANT))
