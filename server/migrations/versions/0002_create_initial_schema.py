@@ -87,6 +87,65 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
     )
     op.create_table(
+        "abuse_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("reported_coach_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "subject_type",
+            sa.Enum(
+                "coach",
+                "announcement",
+                "conversation",
+                name="abusesubjecttype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spam",
+                "harassment",
+                "inappropriate_content",
+                "fake_profile",
+                "child_safety",
+                "other",
+                name="abusereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["reported_coach_id"],
+            ["coaches.id"],
+            name=op.f("fk_abuse_reports_reported_coach_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"],
+            ["coaches.id"],
+            name=op.f("fk_abuse_reports_reporter_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_abuse_reports")),
+        sa.UniqueConstraint(
+            "reporter_id", "client_id", name=op.f("uq_abuse_reports_reporter_id_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_abuse_reports_reported_coach_id"),
+        "abuse_reports",
+        ["reported_coach_id"],
+        unique=False,
+    )
+    op.create_table(
         "blocks",
         sa.Column("blocker_id", sa.Uuid(), nullable=False),
         sa.Column("blocked_id", sa.Uuid(), nullable=False),
@@ -1276,6 +1335,8 @@ def downgrade() -> None:
     op.drop_table("conversations")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
+    op.drop_index(op.f("ix_abuse_reports_reported_coach_id"), table_name="abuse_reports")
+    op.drop_table("abuse_reports")
     op.drop_table("rate_limit_counters")
     op.drop_table("outbox_jobs")
     op.drop_index(
