@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from amical.coaches.models import Block, Coach
 from amical.core.errors import NotFoundError
 
-CoachIdExpression = UUID | SQLColumnExpression[UUID | None]
+CoachIdExpression = UUID | SQLColumnExpression[UUID]
 
 IS_ACTIVE_COACH = and_(Coach.verified_at.is_not(None), Coach.suspended_at.is_(None))
 

@@ -16,7 +16,8 @@ from amical.notifications.schemas import InboxNotification, UnreadNotificationCo
 
 _IS_IN_INBOX = and_(
     Notification.recipient_id == bindparam("coach_id"),
-    build_unblocked_filter(bindparam("coach_id"), Notification.actor_id),
+    # Hides what opens a blocked coach, and keeps the cancellations that the block caused.
+    build_unblocked_filter(bindparam("coach_id"), Notification.subject_id),
 )
 
 _SELECT_PAGE = (
