@@ -20,6 +20,8 @@ OWN_DATA_OPERATIONS = {
     "OwnCoach.email": {"sign_in", "get_own_coach", "update_own_coach"},
     "OwnPlayer.name": {"list_own_teams", "create_team", "update_team"},
 }
+# Null for the opponent, as the tests of response values show.
+MASKED_FIELD = "MatchGoal.playerName"
 
 
 def collect_schema_names(node, schemas):
@@ -40,7 +42,7 @@ def list_private_fields(operation, schemas):
         for name in collect_schema_names(operation["responses"], schemas)
         for field in schemas[name].get("properties", {})
     )
-    return filter(PRIVATE_FIELD_PATTERN.search, fields)
+    return set(filter(PRIVATE_FIELD_PATTERN.search, fields)) - {MASKED_FIELD}
 
 
 def add_home_goal(match):

@@ -1,7 +1,7 @@
 """Selection of the candidates of a search, as rows of `coach_id`, `team_id` and `rank`.
 
-Every selection reads an index in its sort order and stops at a limit, so that its cost does not
-grow with the number of teams. `rank` packs the sort keys into the one value of a page cursor.
+Every selection has a sort order that an index provides, and a limit at which the scan stops.
+`rank` packs the sort keys into the one value of a page cursor.
 """
 
 from dataclasses import dataclass

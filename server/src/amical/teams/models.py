@@ -99,7 +99,7 @@ class Team(Base):
             postgresql_where=text("NOT archived"),
         ),
         # Serves suggestions within a radius, and the search filters that few teams meet.
-        Index(None, "sport", "category", "ground_lat", "ground_lng"),
+        Index(None, "sport", "category", "ground_lat", "ground_lng", "id"),
     )
 
     id: Mapped[UuidPrimaryKey]
