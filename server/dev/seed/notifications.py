@@ -30,7 +30,6 @@ ALERTS = {
 
 # State of a match -> (kind, age) of the notification about the latest match in that state
 MATCH_NOTIFICATIONS = {
-    MatchState.SCHEDULED: (NotificationKind.MATCH_SCHEDULED, timedelta(days=1)),
     MatchState.ENDED: (NotificationKind.RESULT_REQUESTED, timedelta(hours=4)),
     MatchState.CONFIRMED: (NotificationKind.RESULT_CONFIRMED, timedelta(days=2)),
 }

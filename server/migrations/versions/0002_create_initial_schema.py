@@ -779,6 +779,9 @@ def upgrade() -> None:
             "search_text",
             "region",
             "coach_region",
+            "sport",
+            "category",
+            "level",
         ],
         unique=False,
         postgresql_using="gist",
@@ -786,9 +789,9 @@ def upgrade() -> None:
         postgresql_where=sa.text("NOT archived"),
     )
     op.create_index(
-        op.f("ix_teams_sport_category_ground_lat_ground_lng"),
+        op.f("ix_teams_sport_category_ground_lat_ground_lng_id"),
         "teams",
-        ["sport", "category", "ground_lat", "ground_lng"],
+        ["sport", "category", "ground_lat", "ground_lng", "id"],
         unique=False,
     )
     op.create_table(
@@ -1285,7 +1288,7 @@ def downgrade() -> None:
     op.drop_table("announcements")
     op.drop_index(op.f("ix_alert_matches_coach_id"), table_name="alert_matches")
     op.drop_table("alert_matches")
-    op.drop_index(op.f("ix_teams_sport_category_ground_lat_ground_lng"), table_name="teams")
+    op.drop_index(op.f("ix_teams_sport_category_ground_lat_ground_lng_id"), table_name="teams")
     op.drop_index(
         "ix_teams_search",
         table_name="teams",

@@ -19,9 +19,11 @@ PRIVATE_FIELD_PATTERN = re.compile(
 OWN_DATA_OPERATIONS = {
     "OwnCoach.email": {"sign_in", "get_own_coach", "update_own_coach"},
     "OwnPlayer.name": {"list_own_teams", "create_team", "update_team"},
+    "LineupPlayer.name": {"get_lineup", "replace_lineup"},
+    "PlayerSeason.name": {"get_team_season", "list_least_used_players"},
 }
 # Null for the opponent, as the tests of response values show.
-MASKED_FIELD = "MatchGoal.playerName"
+MASKED_FIELDS = {"MatchGoal.playerName", "MatchPlayer.name"}
 
 
 def collect_schema_names(node, schemas):
@@ -42,7 +44,7 @@ def list_private_fields(operation, schemas):
         for name in collect_schema_names(operation["responses"], schemas)
         for field in schemas[name].get("properties", {})
     )
-    return set(filter(PRIVATE_FIELD_PATTERN.search, fields)) - {MASKED_FIELD}
+    return set(filter(PRIVATE_FIELD_PATTERN.search, fields)) - MASKED_FIELDS
 
 
 def add_home_goal(match):
