@@ -10,12 +10,8 @@ from tests.factories.matches import (
     create_match,
     get_match,
 )
-from tests.factories.scenarios import (
-    SENT_TEXT,
-    create_full_account,
-    list_notification_kinds,
-    report_abuse,
-)
+from tests.factories.notifications import list_notification_kinds
+from tests.factories.scenarios import SENT_TEXT, create_full_account, report_abuse
 from tests.factories.sockets import open_socket
 from tests.harness import get_error
 

@@ -3,11 +3,8 @@ from uuid import uuid4
 from tests.factories.announcements import create_announcement
 from tests.factories.coaches import create_coach
 from tests.factories.matches import create_live_match, create_match, get_match
-from tests.factories.scenarios import (
-    create_open_items,
-    list_notification_kinds,
-    list_open_item_kinds,
-)
+from tests.factories.notifications import list_notification_kinds
+from tests.factories.scenarios import create_open_items, list_open_item_kinds
 from tests.factories.teams import build_team_body, create_team
 from tests.harness import get_field_errors
 

@@ -5,13 +5,13 @@ from datetime import timedelta
 from uuid import uuid4
 
 from amical.matches.models import Goal
-from amical.search.models import SearchAlert
 from amical.statistics.models import Appearance
 from tests.factories.announcements import create_announcement, create_interest, create_opponent
 from tests.factories.challenges import create_challenge
 from tests.factories.coaches import CoachClient, create_coach, insert_block
 from tests.factories.matches import AWAY_PLAYERS, HOME_PLAYERS, insert_match
 from tests.factories.messages import send_message
+from tests.factories.search import create_alert
 from tests.factories.teams import create_team
 
 PUSH_TOKEN = "push-token-of-the-scenario"
@@ -60,12 +60,7 @@ def create_full_account(api):
     coach, opponent = scenario.coach, scenario.opponent
     send_message(coach, opponent, SENT_TEXT)
     send_message(opponent, coach, RECEIVED_TEXT)
-    with api.begin_transaction() as session:
-        session.add(
-            SearchAlert(
-                coach_id=coach.id, target="teams", sport="futsal", created_at=api.clock.now()
-            )
-        )
+    create_alert(coach, sport="futsal")
     report_abuse(coach, "coach", opponent.id).raise_for_status()
     insert_block(coach, create_coach(api, "Awa", "Diop"))
     _insert_played_match(api, scenario.team, scenario.opponent_team)
@@ -80,10 +75,6 @@ def report_abuse(coach, subject_type, subject_id, **fields):
 
 def list_open_item_kinds(coach, team):
     return sorted(item["kind"] for item in coach.list_items(f"/teams/{team['id']}/open-items"))
-
-
-def list_notification_kinds(coach):
-    return [notification["kind"] for notification in coach.list_items("/notifications")]
 
 
 def _insert_played_match(api, home_team, away_team):
