@@ -12,6 +12,7 @@ from dev.seed.challenges import seed_challenges
 from dev.seed.coaches import seed_coaches
 from dev.seed.matches import seed_matches
 from dev.seed.messages import seed_messages
+from dev.seed.moderation import seed_blocks
 from dev.seed.notifications import seed_notifications
 
 
@@ -27,6 +28,7 @@ async def seed_database(database_url: str) -> None:
             await seed_challenges(session, teams, now)
             await seed_messages(session, teams, now)
             await seed_notifications(session, teams, now)
+            await seed_blocks(session, teams, now)
             # Seeded events are history: they send no mail and no push.
             await session.execute(delete(OutboxJob))
     await database.engine.dispose()
