@@ -66,11 +66,7 @@ def test_every_body_field_rejects_unstorable_text(api, route, text):
 
 
 # A URL is decoded as UTF-8, so it cannot carry a lone surrogate.
-# /auth/verify answers any malformed token with 400 `invalid_link`.
-@pytest.mark.parametrize(
-    "route",
-    [route for route in OPERATIONS if list_query_names(route) and route != "post /auth/verify"],
-)
+@pytest.mark.parametrize("route", [route for route in OPERATIONS if list_query_names(route)])
 def test_every_query_parameter_rejects_nul(api, route):
     query = dict.fromkeys(list_query_names(route), "valid\x00text")
 

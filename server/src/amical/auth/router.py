@@ -1,3 +1,5 @@
+from typing import Annotated
+
 from fastapi import APIRouter
 
 from amical.auth import service
@@ -11,6 +13,7 @@ from amical.auth.schemas import (
 )
 from amical.auth.sign_in import sign_in_coach, sign_out_coach
 from amical.core.dependencies import ClientIpAddress, Context, Now, Session
+from amical.core.schemas import SINGLE_LINE
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
@@ -21,7 +24,9 @@ async def register_coach(body: Registration, session: Session, now: Now) -> None
 
 
 @router.post("/verify", status_code=204)
-async def verify_email(token: str, session: Session, context: Context) -> None:
+async def verify_email(
+    token: Annotated[str, SINGLE_LINE], session: Session, context: Context
+) -> None:
     await service.verify_email(session, context, token)
 
 
