@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { YStack } from "tamagui";
+
+import { PitchIllustration, type PitchIllustrationProps } from "../graphics/PitchIllustration";
+import { Text } from "./Text";
+
+type EmptyStateProps = PitchIllustrationProps & {
+  title: string;
+  message?: string;
+  /** The actions that fill the screen or lead away from it. */
+  children?: ReactNode;
+};
+
+export function EmptyState({ title, message, children, ...illustrationProps }: EmptyStateProps): ReactNode {
+  return (
+    <YStack alignItems="center" gap="$3" paddingHorizontal="$4" paddingVertical="$8">
+      <PitchIllustration {...illustrationProps} />
+      <Text role="heading" aria-level={2} variant="subtitle" textAlign="center" marginTop="$3" maxWidth="100%">
+        {title}
+      </Text>
+      {message ? (
+        <Text variant="secondary" textAlign="center" maxWidth="100%">
+          {message}
+        </Text>
+      ) : null}
+      <YStack alignSelf="stretch" gap="$2" marginTop="$2">
+        {children}
+      </YStack>
+    </YStack>
+  );
+}

@@ -1,0 +1,63 @@
+import type { LucideIcon } from "lucide-react-native";
+import { type ReactNode, type Ref, useState } from "react";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { YStack } from "tamagui";
+
+import { fontFamilies } from "../theme/config";
+import { useColors } from "../theme/useColors";
+import { Field, FieldBox } from "./Field";
+import { Icon } from "./Icon";
+
+export type TextFieldProps = Omit<TextInputProps, "style"> & {
+  label: string;
+  /** Keeps `label` for screen readers only. */
+  isLabelHidden?: boolean;
+  hint?: string;
+  error?: string;
+  icon?: LucideIcon;
+  trailingButton?: ReactNode;
+  ref?: Ref<TextInput>;
+};
+
+export function TextField({ label, isLabelHidden, hint, error, icon, trailingButton, onFocus, onBlur, ...inputProps }: TextFieldProps): ReactNode {
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Field label={isLabelHidden ? undefined : label} hint={hint} error={error}>
+      <FieldBox isFocused={isFocused} isInvalid={Boolean(error)}>
+        {icon && <Icon icon={icon} size={18} />}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.colorSecondary}
+          cursorColor={colors.primary}
+          style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.color }]}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+        {trailingButton && <YStack marginHorizontal={-10}>{trailingButton}</YStack>}
+      </FieldBox>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingHorizontal: 0,
+    fontFamily: fontFamilies.medium,
+    fontSize: 15,
+    // The border of the box shows the focus.
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 92, paddingTop: 14, paddingBottom: 14, textAlignVertical: "top" },
+});

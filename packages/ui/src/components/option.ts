@@ -1,0 +1,3 @@
+import type { ReactNode } from "react";
+
+export type Option<Value> = { value: Value; label: string; description?: string; leading?: ReactNode };
