@@ -7,8 +7,13 @@ const LIMIT_KEYWORDS = ["minLength", "maxLength", "minimum", "maximum", "maxItem
 type Schema = { enum?: string[]; anyOf?: Schema[]; properties?: Record<string, Schema> };
 
 /** Maps the values of `schemas`, and omits those that map to an empty object or array. */
-function mapSchemas(schemas: Record<string, Schema>, mapSchema: (schema: Schema) => object): object {
-  const entries = Object.entries(schemas).map(([name, schema]) => [name, mapSchema(schema)] as const);
+function mapSchemas(
+  schemas: Record<string, Schema>,
+  mapSchema: (schema: Schema) => object,
+): object {
+  const entries = Object.entries(schemas).map(
+    ([name, schema]) => [name, mapSchema(schema)] as const,
+  );
   return Object.fromEntries(entries.filter(([, value]) => Object.keys(value).length > 0));
 }
 
@@ -18,7 +23,9 @@ function getLimits(field: Schema): object {
   return Object.fromEntries(keywords.filter(([keyword]) => LIMIT_KEYWORDS.includes(keyword)));
 }
 
-const document: { components: { schemas: Record<string, Schema> } } = JSON.parse(readFileSync("server/openapi.json", "utf8"));
+const document: { components: { schemas: Record<string, Schema> } } = JSON.parse(
+  readFileSync("server/openapi.json", "utf8"),
+);
 const { schemas } = document.components;
 const enumValues = mapSchemas(schemas, (schema) => schema.enum ?? []);
 const fieldLimits = mapSchemas(schemas, (schema) => mapSchemas(schema.properties ?? {}, getLimits));

@@ -1,4 +1,4 @@
-export { Theme, XStack, YStack } from "tamagui";
+export { XStack, YStack } from "tamagui";
 
 export { Avatar } from "./components/Avatar";
 export { Badge, BadgeRow } from "./components/Badge";
@@ -36,5 +36,5 @@ export { PitchLines } from "./graphics/PitchLines";
 export { fontFamilies } from "./theme/config";
 export { kitColors } from "./theme/kitColors";
 export { brandColors, type ColorName, type ThemeName, type Tone } from "./theme/themes";
-export { useColors } from "./theme/useColors";
+export { useColors, useThemeName } from "./theme/useColors";
 export { UiProvider } from "./UiProvider";

@@ -12,11 +12,26 @@ type AvatarProps = {
 
 export function Avatar({ person, size = 44 }: AvatarProps): ReactNode {
   return (
-    <YStack aria-hidden width={size} height={size} alignItems="center" justifyContent="center" overflow="hidden" borderRadius="$round" backgroundColor="$navy">
+    <YStack
+      aria-hidden
+      width={size}
+      height={size}
+      alignItems="center"
+      justifyContent="center"
+      overflow="hidden"
+      borderRadius="$round"
+      backgroundColor="$navy"
+    >
       {person.avatarUrl ? (
         <Image source={{ uri: person.avatarUrl, width: size, height: size }} />
       ) : (
-        <Text allowFontScaling={false} fontFamily="$bold" fontSize={size * 0.36} lineHeight={size * 0.5} color="$white">
+        <Text
+          allowFontScaling={false}
+          fontFamily="$bold"
+          fontSize={size * 0.36}
+          lineHeight={size * 0.5}
+          color="$white"
+        >
           {getPersonInitials(person.firstName, person.lastName)}
         </Text>
       )}

@@ -11,7 +11,16 @@ type BadgeProps = { label: string; tone?: Tone; icon?: LucideIcon };
 export function Badge({ label, tone = "neutral", icon }: BadgeProps): ReactNode {
   const { background, foreground } = tones[tone];
   return (
-    <XStack flexShrink={1} maxWidth="100%" alignItems="center" gap="$1" paddingHorizontal="$2" paddingVertical="$1" borderRadius="$badge" backgroundColor={`$${background}`}>
+    <XStack
+      flexShrink={1}
+      maxWidth="100%"
+      alignItems="center"
+      gap="$1"
+      paddingHorizontal="$2"
+      paddingVertical="$1"
+      borderRadius="$badge"
+      backgroundColor={`$${background}`}
+    >
       {icon && <Icon icon={icon} size={13} color={foreground} />}
       <Text variant="badge" color={`$${foreground}`} flexShrink={1}>
         {label}

@@ -17,15 +17,33 @@ type BannerProps = {
 export function Banner({ tone, icon, message, action }: BannerProps): ReactNode {
   const { background, foreground } = tones[tone];
   return (
-    <XStack alignItems="center" gap="$3" paddingHorizontal="$3" paddingVertical="$2" borderRadius="$field" backgroundColor={`$${background}`}>
+    <XStack
+      alignItems="center"
+      gap="$3"
+      paddingHorizontal="$3"
+      paddingVertical="$2"
+      borderRadius="$field"
+      backgroundColor={`$${background}`}
+    >
       <Icon icon={icon} size={18} color={foreground} />
-      <Text role={tone === "danger" ? "alert" : undefined} variant="captionStrong" color={`$${foreground}`} flex={1}>
+      <Text
+        role={tone === "danger" ? "alert" : undefined}
+        variant="captionStrong"
+        color={`$${foreground}`}
+        flex={1}
+      >
         {message}
       </Text>
       {action && (
         <Touchable onPress={() => action.onPress()} style={{ maxWidth: "38%" }}>
           <XStack minHeight="$touchTarget" alignItems="center">
-            <Text variant="captionStrong" color={`$${foreground}`} textAlign="right" textDecorationLine="underline" flexShrink={1}>
+            <Text
+              variant="captionStrong"
+              color={`$${foreground}`}
+              textAlign="right"
+              textDecorationLine="underline"
+              flexShrink={1}
+            >
               {action.label}
             </Text>
           </XStack>

@@ -72,8 +72,16 @@ export function Button({
         backgroundColor={background && `$${background}`}
       >
         {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-        {icon && !isLoading && <Icon icon={icon} size={18} color={foreground} isFilled={isIconFilled} />}
-        <Text variant="cardTitle" fontSize={isCompact ? 14 : 15} color={`$${foreground}`} textAlign="center" flexShrink={1}>
+        {icon && !isLoading && (
+          <Icon icon={icon} size={18} color={foreground} isFilled={isIconFilled} />
+        )}
+        <Text
+          variant="cardTitle"
+          fontSize={isCompact ? 14 : 15}
+          color={`$${foreground}`}
+          textAlign="center"
+          flexShrink={1}
+        >
           {label}
         </Text>
       </XStack>

@@ -15,7 +15,14 @@ type ChipProps = {
   accessibilityLabel?: string;
 };
 
-export function Chip({ label, onPress, role = "button", isSelected = false, trailingIcon, accessibilityLabel }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  onPress,
+  role = "button",
+  isSelected = false,
+  trailingIcon,
+  accessibilityLabel,
+}: ChipProps): ReactNode {
   const foreground = isSelected ? "background" : "color";
   return (
     <Touchable

@@ -11,11 +11,23 @@ type EmptyStateProps = PitchIllustrationProps & {
   children?: ReactNode;
 };
 
-export function EmptyState({ title, message, children, ...illustrationProps }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  title,
+  message,
+  children,
+  ...illustrationProps
+}: EmptyStateProps): ReactNode {
   return (
     <YStack alignItems="center" gap="$3" paddingHorizontal="$4" paddingVertical="$8">
       <PitchIllustration {...illustrationProps} />
-      <Text role="heading" aria-level={2} variant="subtitle" textAlign="center" marginTop="$3" maxWidth="100%">
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="subtitle"
+        textAlign="center"
+        marginTop="$3"
+        maxWidth="100%"
+      >
         {title}
       </Text>
       {message ? (

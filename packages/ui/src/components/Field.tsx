@@ -38,7 +38,11 @@ export const FieldBox = styled(XStack, {
   borderColor: "$borderColor",
   backgroundColor: "$surface",
   variants: {
-    isFocused: { true: { borderWidth: 2, paddingHorizontal: 13, paddingVertical: 0, borderColor: "$primary" } },
-    isInvalid: { true: { borderWidth: 2, paddingHorizontal: 13, paddingVertical: 0, borderColor: "$danger" } },
+    isFocused: {
+      true: { borderWidth: 2, paddingHorizontal: 13, paddingVertical: 0, borderColor: "$primary" },
+    },
+    isInvalid: {
+      true: { borderWidth: 2, paddingHorizontal: 13, paddingVertical: 0, borderColor: "$danger" },
+    },
   } as const,
 });

@@ -15,7 +15,12 @@ type FloatingButtonProps = { label: string; onPress: () => void; isDisabled?: bo
 
 export function FloatingButton({ label, onPress, isDisabled }: FloatingButtonProps): ReactNode {
   return (
-    <Touchable aria-label={label} disabled={isDisabled} onPress={() => onPress()} style={{ position: "absolute", right: MARGIN, bottom: MARGIN }}>
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={{ position: "absolute", right: MARGIN, bottom: MARGIN }}
+    >
       <YStack
         width={DIAMETER}
         height={DIAMETER}

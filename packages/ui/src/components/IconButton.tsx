@@ -41,7 +41,14 @@ type IconButtonProps = {
   isDisabled?: boolean;
 };
 
-export function IconButton({ icon, label, onPress, variant = "plain", badgeCount = 0, isDisabled }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = "plain",
+  badgeCount = 0,
+  isDisabled,
+}: IconButtonProps): ReactNode {
   return (
     <Touchable aria-label={label} disabled={isDisabled} onPress={() => onPress()}>
       <Frame variant={variant} opacity={isDisabled ? 0.4 : 1}>

@@ -17,12 +17,23 @@ type OptionSheetProps<Value> = {
   onSelect: (value: Value) => void;
 };
 
-export function OptionSheet<Value>({ sheet, title, options, value, onSelect }: OptionSheetProps<Value>): ReactNode {
+export function OptionSheet<Value>({
+  sheet,
+  title,
+  options,
+  value,
+  onSelect,
+}: OptionSheetProps<Value>): ReactNode {
   return (
     <Sheet sheet={sheet} title={title}>
       <YStack role="radiogroup" aria-label={title}>
         {options.map((option) => (
-          <Touchable key={String(option.value)} role="radio" aria-checked={option.value === value} onPress={() => sheet.close(() => onSelect(option.value))}>
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={option.value === value}
+            onPress={() => sheet.close(() => onSelect(option.value))}
+          >
             <Row
               title={option.label}
               subtitle={option.description}

@@ -18,7 +18,16 @@ type PickerFieldProps = {
 };
 
 /** A field whose value is chosen in a sheet or a native picker. */
-export function PickerField({ label, valueText, onPress, placeholder = "", hint, error, leading, hasChevron }: PickerFieldProps): ReactNode {
+export function PickerField({
+  label,
+  valueText,
+  onPress,
+  placeholder = "",
+  hint,
+  error,
+  leading,
+  hasChevron,
+}: PickerFieldProps): ReactNode {
   const displayedText = valueText ?? placeholder;
   return (
     <Field label={label} hint={hint} error={error}>

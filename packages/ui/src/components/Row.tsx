@@ -33,7 +33,13 @@ export function Row({
 }: RowProps): ReactNode {
   const { background, foreground } = tones[tone];
   const content = (
-    <XStack minHeight="$control" alignItems="center" gap="$3" paddingVertical={10} opacity={isDisabled ? 0.5 : 1}>
+    <XStack
+      minHeight="$control"
+      alignItems="center"
+      gap="$3"
+      paddingVertical={10}
+      opacity={isDisabled ? 0.5 : 1}
+    >
       {leading}
       {icon && (
         <YStack padding={10} borderRadius={10} backgroundColor={`$${background}`}>

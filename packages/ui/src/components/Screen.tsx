@@ -28,7 +28,10 @@ export function Screen({ footer, isUnderStatusBar, children }: ScreenProps): Rea
         <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
       </YStack>
       {footer && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - insets.bottom)}>
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - insets.bottom)}
+        >
           <YStack
             gap="$2"
             paddingHorizontal={SCREEN_MARGIN}
@@ -52,12 +55,25 @@ type ScreenScrollProps = Pick<ScrollViewProps, "refreshControl" | "children"> & 
 };
 
 /** The scrolling body of a `Screen`. It keeps the focused field above the keyboard and the footer. */
-export function ScreenScroll({ refreshControl, caretMargin = DEFAULT_CARET_MARGIN, children }: ScreenScrollProps): ReactNode {
+export function ScreenScroll({
+  refreshControl,
+  caretMargin = DEFAULT_CARET_MARGIN,
+  children,
+}: ScreenScrollProps): ReactNode {
   const insets = useSafeAreaInsets();
   const footerHeight = use(FooterHeightContext);
   return (
-    <KeyboardAwareScrollView bottomOffset={footerHeight + caretMargin} keyboardShouldPersistTaps="handled" refreshControl={refreshControl}>
-      <YStack gap="$4" paddingHorizontal={SCREEN_MARGIN} paddingTop="$2" paddingBottom={SCREEN_MARGIN + (footerHeight > 0 ? 0 : insets.bottom)}>
+    <KeyboardAwareScrollView
+      bottomOffset={footerHeight + caretMargin}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+    >
+      <YStack
+        gap="$4"
+        paddingHorizontal={SCREEN_MARGIN}
+        paddingTop="$2"
+        paddingBottom={SCREEN_MARGIN + (footerHeight > 0 ? 0 : insets.bottom)}
+      >
         {children}
       </YStack>
     </KeyboardAwareScrollView>

@@ -15,13 +15,30 @@ type SelectFieldProps<Value> = {
   error?: string;
 };
 
-export function SelectField<Value>({ options, value, onChange, ...fieldProps }: SelectFieldProps<Value>): ReactNode {
+export function SelectField<Value>({
+  options,
+  value,
+  onChange,
+  ...fieldProps
+}: SelectFieldProps<Value>): ReactNode {
   const sheet = useSheet();
   const selectedOption = options.find((option) => option.value === value);
   return (
     <>
-      <PickerField {...fieldProps} valueText={selectedOption?.label} leading={selectedOption?.leading} hasChevron onPress={sheet.open} />
-      <OptionSheet sheet={sheet} title={fieldProps.label} options={options} value={value} onSelect={onChange} />
+      <PickerField
+        {...fieldProps}
+        valueText={selectedOption?.label}
+        leading={selectedOption?.leading}
+        hasChevron
+        onPress={sheet.open}
+      />
+      <OptionSheet
+        sheet={sheet}
+        title={fieldProps.label}
+        options={options}
+        value={value}
+        onSelect={onChange}
+      />
     </>
   );
 }

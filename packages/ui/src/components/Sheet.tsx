@@ -50,7 +50,15 @@ type SheetProps = {
   children?: ReactNode;
 };
 
-export function Sheet({ sheet, title, subtitle, leading, action, footer, children }: SheetProps): ReactNode {
+export function Sheet({
+  sheet,
+  title,
+  subtitle,
+  leading,
+  action,
+  footer,
+  children,
+}: SheetProps): ReactNode {
   const colors = useColors();
   return (
     <ActionSheet
@@ -59,9 +67,19 @@ export function Sheet({ sheet, title, subtitle, leading, action, footer, childre
       defaultOverlayOpacity={0.5}
       backdropProps={{ "aria-hidden": true, tabIndex: -1 }}
       indicatorStyle={{ width: 40, height: 5, marginTop: 10, backgroundColor: colors.borderColor }}
-      containerStyle={{ backgroundColor: colors.surface, borderTopLeftRadius: CORNER_RADIUS, borderTopRightRadius: CORNER_RADIUS }}
+      containerStyle={{
+        backgroundColor: colors.surface,
+        borderTopLeftRadius: CORNER_RADIUS,
+        borderTopRightRadius: CORNER_RADIUS,
+      }}
     >
-      <YStack flexShrink={1} gap="$3" paddingTop="$2" paddingBottom="$4" onAccessibilityEscape={() => sheet.close()}>
+      <YStack
+        flexShrink={1}
+        gap="$3"
+        paddingTop="$2"
+        paddingBottom="$4"
+        onAccessibilityEscape={() => sheet.close()}
+      >
         <XStack alignItems="center" gap="$3" paddingHorizontal="$4">
           {leading}
           <YStack flex={1}>

@@ -3,7 +3,11 @@ import { styled, XStack, YStack } from "tamagui";
 
 import { Card } from "./Card";
 
-export const SkeletonBlock = styled(YStack, { height: 12, borderRadius: "$badge", backgroundColor: "$surfaceMuted" });
+export const SkeletonBlock = styled(YStack, {
+  height: 12,
+  borderRadius: "$badge",
+  backgroundColor: "$surfaceMuted",
+});
 
 /** Placeholders in the shape of a card with a crest, two lines of text and badges. */
 export function SkeletonCards({ count = 4 }: { count?: number }): ReactNode {

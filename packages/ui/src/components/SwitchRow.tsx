@@ -12,7 +12,13 @@ type SwitchRowProps = {
   isDisabled?: boolean;
 };
 
-export function SwitchRow({ title, subtitle, value, onChange, isDisabled }: SwitchRowProps): ReactNode {
+export function SwitchRow({
+  title,
+  subtitle,
+  value,
+  onChange,
+  isDisabled,
+}: SwitchRowProps): ReactNode {
   const colors = useColors();
   return (
     <Row

@@ -8,8 +8,18 @@ export const Text = styled(TamaguiText, {
 
   variants: {
     variant: {
-      score: { fontFamily: "$extrabold", fontSize: 54, lineHeight: 62, fontVariant: ["tabular-nums"] },
-      figure: { fontFamily: "$extrabold", fontSize: 26, lineHeight: 32, fontVariant: ["tabular-nums"] },
+      score: {
+        fontFamily: "$extrabold",
+        fontSize: 54,
+        lineHeight: 62,
+        fontVariant: ["tabular-nums"],
+      },
+      figure: {
+        fontFamily: "$extrabold",
+        fontSize: 26,
+        lineHeight: 32,
+        fontVariant: ["tabular-nums"],
+      },
       title: { fontFamily: "$bold", fontSize: 26, lineHeight: 32, letterSpacing: -0.4 },
       subtitle: { fontFamily: "$bold", fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
       heading: { fontFamily: "$bold", fontSize: 17, lineHeight: 22 },

@@ -15,11 +15,23 @@ type TextButtonProps = {
   isDisabled?: boolean;
 };
 
-export function TextButton({ label, onPress, icon, color = "primary", isDisabled }: TextButtonProps): ReactNode {
+export function TextButton({
+  label,
+  onPress,
+  icon,
+  color = "primary",
+  isDisabled,
+}: TextButtonProps): ReactNode {
   const foreground = isDisabled ? "colorSecondary" : color;
   return (
     <Touchable disabled={isDisabled} onPress={() => onPress()}>
-      <XStack minHeight="$touchTarget" minWidth="$touchTarget" alignItems="center" justifyContent="center" gap="$1.5">
+      <XStack
+        minHeight="$touchTarget"
+        minWidth="$touchTarget"
+        alignItems="center"
+        justifyContent="center"
+        gap="$1.5"
+      >
         {icon && <Icon icon={icon} size={16} color={foreground} />}
         <Text variant="captionStrong" color={`$${foreground}`} flexShrink={1}>
           {label}

@@ -19,7 +19,17 @@ export type TextFieldProps = Omit<TextInputProps, "style"> & {
   ref?: Ref<TextInput>;
 };
 
-export function TextField({ label, isLabelHidden, hint, error, icon, trailingButton, onFocus, onBlur, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  icon,
+  trailingButton,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactNode {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   return (

@@ -50,7 +50,14 @@ function Toast({ message, tone }: ToastContent): ReactNode {
   return (
     <Animated.View
       entering={FadeIn.duration(150)}
-      style={{ position: "absolute", top: insets.top + 8, left: 16, right: 16, alignItems: "center", pointerEvents: "none" }}
+      style={{
+        position: "absolute",
+        top: insets.top + 8,
+        left: 16,
+        right: 16,
+        alignItems: "center",
+        pointerEvents: "none",
+      }}
     >
       <XStack
         maxWidth="100%"

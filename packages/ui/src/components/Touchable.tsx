@@ -8,6 +8,10 @@ type TouchableProps = Omit<PressableProps, "style"> & { style?: ViewStyle };
 /** The base of every control: a button role and visual feedback on press. */
 export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNode {
   return (
-    <Pressable role="button" style={({ pressed }) => [style, pressed && PRESSED_STYLE]} {...pressableProps} />
+    <Pressable
+      role="button"
+      style={({ pressed }) => [style, pressed && PRESSED_STYLE]}
+      {...pressableProps}
+    />
   );
 }

@@ -1,3 +1,8 @@
 import type { ReactNode } from "react";
 
-export type Option<Value> = { value: Value; label: string; description?: string; leading?: ReactNode };
+export type Option<Value> = {
+  value: Value;
+  label: string;
+  description?: string;
+  leading?: ReactNode;
+};

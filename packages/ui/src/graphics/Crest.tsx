@@ -27,14 +27,32 @@ export function Crest({ team, size = 44 }: CrestProps): ReactNode {
       <Svg width={(size * 40) / 46} height={size} viewBox="0 0 40 46">
         {team ? (
           <>
-            <Path d={SHIELD_PATH} fill={kitColors[team.kitColor].fill} stroke="#000000" strokeOpacity={0.14} />
+            <Path
+              d={SHIELD_PATH}
+              fill={kitColors[team.kitColor].fill}
+              stroke="#000000"
+              strokeOpacity={0.14}
+            />
             <Path d={RIGHT_HALF_PATH} fill="#000000" fillOpacity={0.13} />
             <Path d={INNER_OUTLINE_PATH} fill="none" stroke={colors.white} strokeOpacity={0.55} />
           </>
         ) : (
-          <Path d={INNER_OUTLINE_PATH} fill={colors.surface} stroke={colors.primary} strokeWidth={1.8} strokeDasharray="3.5 3" />
+          <Path
+            d={INNER_OUTLINE_PATH}
+            fill={colors.surface}
+            stroke={colors.primary}
+            strokeWidth={1.8}
+            strokeDasharray="3.5 3"
+          />
         )}
-        <Text x={20} y={team ? 26 : 28} textAnchor="middle" fontFamily={fontFamilies.extrabold} fontSize={team ? 10.5 : 17} fill={team ? kitColors[team.kitColor].text : colors.primary}>
+        <Text
+          x={20}
+          y={team ? 26 : 28}
+          textAnchor="middle"
+          fontFamily={fontFamilies.extrabold}
+          fontSize={team ? 10.5 : 17}
+          fill={team ? kitColors[team.kitColor].text : colors.primary}
+        >
           {team ? getClubInitials(team.club) : "?"}
         </Text>
       </Svg>

@@ -21,7 +21,16 @@ export type PitchIllustrationProps = {
 export function PitchIllustration({ icon, team }: PitchIllustrationProps): ReactNode {
   const colors = useColors();
   return (
-    <XStack aria-hidden width={WIDTH} height={HEIGHT} alignItems="center" justifyContent="center" gap={48} borderRadius={20} backgroundColor="$primarySoft">
+    <XStack
+      aria-hidden
+      width={WIDTH}
+      height={HEIGHT}
+      alignItems="center"
+      justifyContent="center"
+      gap={48}
+      borderRadius={20}
+      backgroundColor="$primarySoft"
+    >
       <Svg width={WIDTH} height={HEIGHT} style={StyleSheet.absoluteFill}>
         <G fill="none" stroke={colors.primary} strokeOpacity={0.5} strokeWidth={2}>
           <Rect x={14} y={14} width={188} height={118} rx={4} />

@@ -1,5 +1,17 @@
 const MAX_CLUB_INITIAL_COUNT = 3;
-const FRENCH_PARTICLES = new Set(["d", "de", "des", "du", "en", "et", "l", "la", "le", "les", "sur"]);
+const FRENCH_PARTICLES = new Set([
+  "d",
+  "de",
+  "des",
+  "du",
+  "en",
+  "et",
+  "l",
+  "la",
+  "le",
+  "les",
+  "sur",
+]);
 
 function getFirstCodePoint(text: string): string {
   return Array.from(text)[0] ?? "";

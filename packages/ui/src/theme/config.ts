@@ -28,7 +28,12 @@ export const tamaguiConfig = createTamagui({
     bold: createMontserratFont(fontFamilies.bold),
     extrabold: createMontserratFont(fontFamilies.extrabold),
   },
-  settings: { defaultFont: "body", disableSSR: true, styleCompat: "react-native", defaultPosition: "relative" },
+  settings: {
+    defaultFont: "body",
+    disableSSR: true,
+    styleCompat: "react-native",
+    defaultPosition: "relative",
+  },
 });
 
 type AmicalConfig = typeof tamaguiConfig;

@@ -1,8 +1,12 @@
-import { useThemeName } from "tamagui";
+import { useThemeName as useTamaguiThemeName } from "tamagui";
 
-import { type ColorName, themes } from "./themes";
+import { type ColorName, type ThemeName, themes } from "./themes";
+
+export function useThemeName(): ThemeName {
+  return useTamaguiThemeName() === "dark" ? "dark" : "light";
+}
 
 /** Returns the colour values of the current theme, for components that take no Tamagui token. */
 export function useColors(): Record<ColorName, string> {
-  return useThemeName() === "dark" ? themes.dark : themes.light;
+  return themes[useThemeName()];
 }

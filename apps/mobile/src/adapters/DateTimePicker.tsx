@@ -1,0 +1,67 @@
+import { Button, Sheet, useColors, useSheet, useThemeName, YStack } from "@amical/ui";
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from "@react-native-community/datetimepicker";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
+
+import type { DateTimePickerProps } from "./types";
+
+function AndroidDateTimePicker({
+  mode,
+  value,
+  minimumDate,
+  onChange,
+  renderTrigger,
+}: DateTimePickerProps): ReactNode {
+  return renderTrigger(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      minimumDate,
+      is24Hour: true,
+      onValueChange: (_event, date) => onChange(date),
+    }),
+  );
+}
+
+function IosDateTimePicker({
+  mode,
+  label,
+  value,
+  minimumDate,
+  onChange,
+  renderTrigger,
+}: DateTimePickerProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const colors = useColors();
+  const themeName = useThemeName();
+  const sheet = useSheet();
+  return (
+    <>
+      {renderTrigger(sheet.open)}
+      <Sheet
+        sheet={sheet}
+        title={label}
+        footer={<Button label={t("common.done")} onPress={sheet.close} />}
+      >
+        <YStack alignItems="center">
+          <NativeDateTimePicker
+            mode={mode}
+            display={mode === "date" ? "inline" : "spinner"}
+            locale={i18n.language === "fr" ? "fr-FR" : "en-GB"}
+            themeVariant={themeName}
+            accentColor={colors.primary}
+            minuteInterval={5}
+            value={value}
+            minimumDate={minimumDate}
+            onValueChange={(_event, date) => onChange(date)}
+          />
+        </YStack>
+      </Sheet>
+    </>
+  );
+}
+
+export const DateTimePicker = Platform.OS === "android" ? AndroidDateTimePicker : IosDateTimePicker;

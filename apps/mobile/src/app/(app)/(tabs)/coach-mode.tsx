@@ -1,0 +1,1 @@
+export { CoachModeScreen as default } from "../../../features/search/CoachModeScreen";

@@ -1,0 +1,1 @@
+export { MatchModeScreen as default } from "../../../features/announcements/MatchModeScreen";

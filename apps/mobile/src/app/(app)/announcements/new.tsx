@@ -1,0 +1,1 @@
+export { CreateAnnouncementScreen as default } from "../../../features/announcements/CreateAnnouncementScreen";

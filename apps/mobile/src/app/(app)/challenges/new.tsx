@@ -1,0 +1,1 @@
+export { CreateChallengeScreen as default } from "../../../features/challenges/CreateChallengeScreen";

@@ -1,0 +1,1 @@
+export { BlockedCoachesScreen as default } from "../../../features/moderation/BlockedCoachesScreen";

@@ -1,0 +1,1 @@
+export { ShareAppScreen as default } from "../../../features/account/ShareAppScreen";

@@ -1,0 +1,1 @@
+export { AddTeamScreen as default } from "../../../features/teams/AddTeamScreen";

@@ -1,0 +1,1 @@
+export { CheckMailboxScreen as default } from "../../features/auth/CheckMailboxScreen";

@@ -1,0 +1,35 @@
+import { useSheet } from "@amical/ui";
+import { useNavigation } from "expo-router";
+import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
+import { type ReactNode, useRef } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ConfirmSheet } from "../ConfirmSheet";
+
+/** Asks before its screen is left by any means, while `hasUnsavedChanges`. */
+export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const sheet = useSheet();
+  const blockedActionRef = useRef<NavigationAction>(null);
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    blockedActionRef.current = data.action;
+    sheet.open();
+  });
+
+  function leaveScreen(): void {
+    if (blockedActionRef.current) navigation.dispatch(blockedActionRef.current);
+  }
+
+  return (
+    <ConfirmSheet
+      sheet={sheet}
+      title={t("common.discard.title")}
+      message={t("common.discard.message")}
+      confirmLabel={t("common.discard.confirm")}
+      cancelLabel={t("common.discard.cancel")}
+      onConfirmed={leaveScreen}
+    />
+  );
+}

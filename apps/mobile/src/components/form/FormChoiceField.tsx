@@ -1,0 +1,74 @@
+import { Chip, ChipRow, Field, type Option, SegmentedControl, SelectField } from "@amical/ui";
+import type { ReactNode } from "react";
+import {
+  type FieldPath,
+  type FieldPathValue,
+  type FieldValues,
+  useController,
+} from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import type { FormFieldProps } from "./fieldProps";
+
+type FormChoiceFieldProps<
+  Values extends FieldValues,
+  ValidValues,
+  Name extends FieldPath<Values>,
+> = FormFieldProps<Values, ValidValues, Name> & {
+  label: string;
+  hint?: string;
+  options: readonly Option<FieldPathValue<Values, Name>>[];
+  presentation: "chips" | "segments" | "sheet";
+};
+
+/** A field that holds one of `options`. */
+export function FormChoiceField<
+  Values extends FieldValues,
+  ValidValues,
+  Name extends FieldPath<Values>,
+>({
+  control,
+  name,
+  label,
+  hint,
+  options,
+  presentation,
+}: FormChoiceFieldProps<Values, ValidValues, Name>): ReactNode {
+  const { t } = useTranslation();
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const fieldProps = { label, hint, error: fieldState.error?.message };
+
+  if (presentation === "sheet") {
+    return (
+      <SelectField
+        {...fieldProps}
+        placeholder={t("common.choose")}
+        options={options}
+        value={value}
+        onChange={onChange}
+      />
+    );
+  }
+  return (
+    <Field {...fieldProps}>
+      {presentation === "segments" ? (
+        <SegmentedControl label={label} options={options} value={value} onChange={onChange} />
+      ) : (
+        <ChipRow role="radiogroup" aria-label={label}>
+          {options.map((option) => (
+            <Chip
+              key={option.label}
+              role="radio"
+              label={option.label}
+              isSelected={option.value === value}
+              onPress={() => onChange(option.value)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from "react";
+
+export function CreateAnnouncementScreen(): ReactNode {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from "react";
+
+export function MatchModeScreen(): ReactNode {
+  return null;
+}

@@ -1,0 +1,93 @@
+import { fieldLimits, useRegisterCoachMutation } from "@amical/api-client";
+import { Screen, ScreenScroll, XStack, YStack } from "@amical/ui";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { ActionButton } from "../../components/ActionButton";
+import { DiscardGuard } from "../../components/form/DiscardGuard";
+import { FormChoiceField } from "../../components/form/FormChoiceField";
+import { FormTextField } from "../../components/form/FormTextField";
+import { useFormSubmission } from "../../components/form/useFormSubmission";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { ScreenTitle } from "../../components/ScreenTitle";
+import { getCurrentLanguage } from "../../lib/i18n";
+import { useRegionOptions } from "../places/regions";
+import { EmailField, PasswordField } from "./credentialFields";
+import { LegalNotice } from "./LegalNotice";
+import { signUpSchema } from "./schemas";
+
+export function SignUpScreen(): ReactNode {
+  const { t } = useTranslation();
+  const regionOptions = useRegionOptions();
+  const [registerCoach] = useRegisterCoachMutation();
+  const form = useForm({
+    resolver: zodResolver(signUpSchema),
+    defaultValues: { firstName: "", lastName: "", email: "", password: "" },
+  });
+  const { control, setFocus, formState } = form;
+  const submission = useFormSubmission(form, async (values) => {
+    await registerCoach({ registration: { ...values, language: getCurrentLanguage() } }).unwrap();
+    router.replace({
+      pathname: "/check-mailbox",
+      params: { email: values.email, purpose: "verification" },
+    });
+  });
+
+  return (
+    <Screen footer={<ActionButton label={t("auth.signUp.submit")} action={submission} />}>
+      <ScreenHeader />
+      <ScreenScroll>
+        <ScreenTitle title={t("auth.signUp.title")} subtitle={t("auth.signUp.subtitle")} />
+        <XStack gap="$3">
+          <YStack flex={1}>
+            <FormTextField
+              control={control}
+              name="firstName"
+              label={t("auth.firstName")}
+              autoComplete="given-name"
+              autoCapitalize="words"
+              returnKeyType="next"
+              onSubmitEditing={() => setFocus("lastName")}
+            />
+          </YStack>
+          <YStack flex={1}>
+            <FormTextField
+              control={control}
+              name="lastName"
+              label={t("auth.lastName")}
+              autoComplete="family-name"
+              autoCapitalize="words"
+              returnKeyType="next"
+              onSubmitEditing={() => setFocus("email")}
+            />
+          </YStack>
+        </XStack>
+        <EmailField
+          control={control}
+          name="email"
+          returnKeyType="next"
+          onSubmitEditing={() => setFocus("password")}
+        />
+        <PasswordField
+          control={control}
+          name="password"
+          autoComplete="new-password"
+          returnKeyType="done"
+          hint={t("errors.too_short", { limit: fieldLimits.Registration.password.minLength })}
+        />
+        <FormChoiceField
+          control={control}
+          name="region"
+          label={t("common.region")}
+          options={regionOptions}
+          presentation="sheet"
+        />
+        <LegalNotice />
+      </ScreenScroll>
+      <DiscardGuard hasUnsavedChanges={formState.isDirty && !submission.isRunning} />
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+import { Linking } from "react-native";
+
+import { getCurrentLanguage } from "../../lib/i18n";
+import { useAppSelector } from "../../store/hooks";
+import { selectApiUrl } from "../../store/network";
+
+export function useOpenLegalPage(): (page: "terms" | "privacy") => void {
+  const apiUrl = useAppSelector(selectApiUrl);
+  return (page) => void Linking.openURL(`${apiUrl}/${page}?language=${getCurrentLanguage()}`);
+}

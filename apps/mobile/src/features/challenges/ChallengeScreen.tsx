@@ -1,0 +1,5 @@
+import type { ReactNode } from "react";
+
+export function ChallengeScreen(): ReactNode {
+  return null;
+}

@@ -1,0 +1,81 @@
+import { CountBadge, Icon, Text, Touchable, XStack, YStack } from "@amical/ui";
+import type { BottomTabBarProps } from "expo-router/js-tabs";
+import type { LucideIcon } from "lucide-react-native";
+import CircleUser from "lucide-react-native/icons/circle-user";
+import Megaphone from "lucide-react-native/icons/megaphone";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import Search from "lucide-react-native/icons/search";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { LiveMatchBar } from "../matches/live/LiveMatchBar";
+import { useUnreadMessageCount } from "../messages/useUnreadMessageCount";
+
+const TABS = [
+  { routeName: "index", icon: Megaphone, labelKey: "profile.tabs.matchMode" },
+  { routeName: "coach-mode", icon: Search, labelKey: "profile.tabs.coachMode" },
+  { routeName: "messages", icon: MessageCircle, labelKey: "profile.tabs.messages" },
+  { routeName: "profile", icon: CircleUser, labelKey: "profile.tabs.profile" },
+] as const;
+
+export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const unreadMessageCount = useUnreadMessageCount();
+  return (
+    <>
+      <LiveMatchBar />
+      <XStack
+        role="tablist"
+        paddingBottom={insets.bottom}
+        borderTopWidth={1}
+        borderColor="$borderColor"
+        backgroundColor="$surface"
+      >
+        {TABS.map(({ routeName, icon, labelKey }) => (
+          <Tab
+            key={routeName}
+            icon={icon}
+            label={t(labelKey)}
+            unreadCount={routeName === "messages" ? unreadMessageCount : 0}
+            isSelected={state.routes[state.index]?.name === routeName}
+            onPress={() => navigation.navigate(routeName)}
+          />
+        ))}
+      </XStack>
+    </>
+  );
+}
+
+type TabProps = {
+  icon: LucideIcon;
+  label: string;
+  unreadCount: number;
+  isSelected: boolean;
+  onPress: () => void;
+};
+
+function Tab({ icon, label, unreadCount, isSelected, onPress }: TabProps): ReactNode {
+  const { t } = useTranslation();
+  const color = isSelected ? "primary" : "colorSecondary";
+  return (
+    <Touchable
+      role="tab"
+      aria-label={
+        unreadCount > 0 ? t("common.labelWithUnreadCount", { label, count: unreadCount }) : label
+      }
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={{ flex: 1, alignItems: "center", gap: 3, paddingVertical: 8 }}
+    >
+      <YStack>
+        <Icon icon={icon} size={23} color={color} />
+        <XStack position="absolute" top={-5} left={14} width={40}>
+          <CountBadge count={unreadCount} />
+        </XStack>
+      </YStack>
+      <Text variant="badge" fontSize={11} color={`$${color}`} textAlign="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,12 @@
+import { useDispatch, useSelector } from "react-redux";
+
+import { selectIsOffline } from "./network";
+import type { RootState } from "./rootReducer";
+import type { AppDispatch } from "./store";
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<RootState>();
+
+export function useIsOffline(): boolean {
+  return useAppSelector(selectIsOffline);
+}

@@ -1,0 +1,12 @@
+/* In a desktop window, the app and its sheets keep the width of a phone. */
+@media (min-width: 600px) {
+  html {
+    background: #dedcd3;
+  }
+
+  body {
+    width: 390px;
+    margin: 0 auto !important;
+    transform: translateZ(0);
+  }
+}
