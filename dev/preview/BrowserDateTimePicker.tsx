@@ -13,8 +13,8 @@ export function BrowserDateTimePicker({
   const parts = { date: formatIsoDate(value), time: formatTime(value) };
 
   function handleChange(inputValue: string): void {
-    const { date, time } = { ...parts, [mode]: inputValue };
-    if (inputValue) onChange(new Date(`${date}T${time}`));
+    const changedParts = { ...parts, [mode]: inputValue };
+    if (inputValue) onChange(new Date(`${changedParts.date}T${changedParts.time}`));
   }
 
   return (

@@ -1,6 +1,8 @@
 // Generated from server/openapi.json by `npm run generate`.
 
 export const enumValues = {
+  AnnouncementSort: ["recent", "soonest"],
+  AnnouncementStatus: ["open", "matched", "cancelled", "expired"],
   Category: [
     "U7",
     "U8",
@@ -18,7 +20,11 @@ export const enumValues = {
     "senior",
     "veteran",
   ],
+  ChallengeDirection: ["received", "sent"],
+  ChallengeStatus: ["pending", "accepted", "declined", "cancelled", "expired"],
+  ChallengeVenue: ["our_ground", "their_ground", "other_address"],
   Gender: ["men", "women", "mixed"],
+  InterestStatus: ["pending", "accepted", "declined", "cancelled", "expired"],
   KitColor: [
     "blue",
     "sky",
@@ -35,6 +41,33 @@ export const enumValues = {
   ],
   Language: ["fr", "en"],
   Level: ["beginner", "intermediate", "advanced", "elite"],
+  MatchState: ["scheduled", "live", "paused", "ended", "confirmed", "disputed", "cancelled"],
+  MatchView: ["upcoming", "awaiting_confirmation", "history"],
+  MatchWarning: ["category_mismatch", "schedule_conflict"],
+  NotificationKind: [
+    "coach_joined",
+    "alert_matched",
+    "message_received",
+    "announcement_posted",
+    "announcements_grouped",
+    "announcement_withdrawn",
+    "interest_received",
+    "interest_declined",
+    "interest_withdrawn",
+    "challenge_received",
+    "challenge_declined",
+    "challenge_withdrawn",
+    "reschedule_proposed",
+    "match_scheduled",
+    "match_rescheduled",
+    "match_cancelled",
+    "match_reminder",
+    "result_requested",
+    "result_reminder",
+    "result_disputed",
+    "result_confirmed",
+  ],
+  Outcome: ["won", "drawn", "lost"],
   Region: [
     "auvergne_rhone_alpes",
     "bourgogne_franche_comte",
@@ -55,24 +88,47 @@ export const enumValues = {
     "pays_de_la_loire",
     "provence_alpes_cote_d_azur",
   ],
+  Side: ["home", "away"],
   SidePreference: ["home", "away", "either"],
+  SourceType: ["announcement", "challenge"],
   Sport: ["football", "futsal", "street"],
+  SuggestionReason: ["same_level", "close_level", "nearby", "prefers_day", "free_that_day"],
   Weekday: ["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"],
 } as const;
 
 export const fieldLimits = {
+  AddGoalCommand: { minute: { maximum: 120, minimum: 1 } },
+  AnnouncementCreation: {
+    place: { maxLength: 200, minLength: 1 },
+    lat: { maximum: 90, minimum: -90 },
+    lng: { maximum: 180, minimum: -180 },
+    note: { maxLength: 500 },
+  },
+  ChallengeCreation: {
+    place: { maxLength: 200, minLength: 1 },
+    lat: { maximum: 90, minimum: -90 },
+    lng: { maximum: 180, minimum: -180 },
+    note: { maxLength: 500 },
+  },
   CoachUpdate: {
     firstName: { maxLength: 80, minLength: 1 },
     lastName: { maxLength: 80, minLength: 1 },
   },
   Credentials: { password: { maxLength: 128 } },
+  MatchCancellation: { reason: { maxLength: 500 } },
   PasswordReset: { password: { maxLength: 128, minLength: 8 } },
   PlayerInput: { name: { maxLength: 80, minLength: 1 }, number: { maximum: 99, minimum: 1 } },
+  PushTokenRegistration: { pushToken: { maxLength: 1024, minLength: 1 } },
   Registration: {
     firstName: { maxLength: 80, minLength: 1 },
     lastName: { maxLength: 80, minLength: 1 },
     password: { maxLength: 128, minLength: 8 },
   },
+  ScoreReportInput: {
+    homeScore: { maximum: 99, minimum: 0 },
+    awayScore: { maximum: 99, minimum: 0 },
+  },
+  SendMessageCommand: { text: { maxLength: 2000, minLength: 1 } },
   TeamCreation: {
     club: { maxLength: 80, minLength: 1 },
     name: { maxLength: 80, minLength: 1 },

@@ -1,4 +1,7 @@
+import type { FontVariant } from "react-native";
 import { styled, Text as TamaguiText } from "tamagui";
+
+const TABULAR_FIGURES: FontVariant[] = ["tabular-nums"];
 
 export const Text = styled(TamaguiText, {
   color: "$color",
@@ -12,13 +15,13 @@ export const Text = styled(TamaguiText, {
         fontFamily: "$extrabold",
         fontSize: 54,
         lineHeight: 62,
-        fontVariant: ["tabular-nums"],
+        fontVariant: TABULAR_FIGURES,
       },
       figure: {
         fontFamily: "$extrabold",
         fontSize: 26,
         lineHeight: 32,
-        fontVariant: ["tabular-nums"],
+        fontVariant: TABULAR_FIGURES,
       },
       title: { fontFamily: "$bold", fontSize: 26, lineHeight: 32, letterSpacing: -0.4 },
       subtitle: { fontFamily: "$bold", fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
