@@ -10,3 +10,8 @@
     transform: translateZ(0);
   }
 }
+
+/* react-native-web ignores `thumbColor` on a switch that is on. */
+div:has(+ input[role="switch"]) {
+  background-color: #ffffff !important;
+}

@@ -23,7 +23,7 @@ type Scene = {
   strings: typeof en;
   openPhone: (options?: PhoneOptions) => Promise<Page>;
   signInSeededCoach: (firstName: string) => Promise<Coach>;
-  /** Checks the current state with axe, and saves it in both themes and at both widths. */
+  /** Checks the current state with axe, and saves it in both themes. */
   captureScreen: (page: Page, name: string) => Promise<void>;
 };
 
@@ -33,35 +33,36 @@ async function listAxeViolations(page: Page) {
   return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
 }
 
-async function captureVariants(page: Page, name: string, language: string) {
-  for (const viewport of VIEWPORTS) {
-    await page.setViewportSize(viewport);
-    for (const colorScheme of ["dark", "light"] as const) {
-      await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
-      const path = `screenshots/${language}-${colorScheme}-${viewport.width}/${name}.png`;
-      await page.screenshot({ path });
-      if (viewport.width === 390) expect.soft(await listAxeViolations(page), path).toEqual([]);
-    }
+async function captureThemes(page: Page, name: string, variant: string) {
+  for (const colorScheme of ["dark", "light"] as const) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    const path = `screenshots/${variant}-${colorScheme}/${name}.png`;
+    await page.screenshot({ path });
+    expect.soft(await listAxeViolations(page), path).toEqual([]);
   }
 }
 
-/** Declares a walk through some screens, which runs once in each language. */
+/** Declares a walk through some screens, which runs in each language and at each width. */
 export function defineScene(title: string, visitScreens: (scene: Scene) => Promise<void>) {
   for (const { language, strings } of LANGUAGES) {
-    test(`${title} @${language}`, ({ api, openPhone }) => {
-      test.slow();
-      return visitScreens({
-        api,
-        strings,
-        openPhone: (options) => openPhone({ locale: language, deviceScaleFactor: 2, ...options }),
-        async signInSeededCoach(firstName) {
-          const coach = await signIn(api, `${firstName}@example.org`, SEED_PASSWORD);
-          await coach.request("PATCH", "/me", { language });
-          return coach;
-        },
-        captureScreen: (page, name) => captureVariants(page, name, language),
+    for (const viewport of VIEWPORTS) {
+      const variant = `${language}-${viewport.width}`;
+      test(`${title} @${variant}`, ({ api, openPhone }) => {
+        test.slow();
+        return visitScreens({
+          api,
+          strings,
+          openPhone: (options) =>
+            openPhone({ locale: language, viewport, deviceScaleFactor: 2, ...options }),
+          async signInSeededCoach(firstName) {
+            const coach = await signIn(api, `${firstName}@example.org`, SEED_PASSWORD);
+            await coach.request("PATCH", "/me", { language });
+            return coach;
+          },
+          captureScreen: (page, name) => captureThemes(page, name, variant),
+        });
       });
-    });
+    }
   }
 }

@@ -67,6 +67,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
         ];
         const context = await browser.newContext({
           ...options,
+          baseURL: PREVIEW_ORIGIN,
           permissions: ["local-network-access"],
           storageState: { cookies: [], origins: [{ origin: PREVIEW_ORIGIN, localStorage }] },
         });

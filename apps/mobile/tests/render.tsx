@@ -18,6 +18,14 @@ export const TEST_SESSION: Session = {
   isRemembered: true,
 };
 
+/** Loads a store as a start of the app does, and leaves fake timers on. */
+export async function loadTestStore(tokenStorage = createTestAdapters().tokenStorage) {
+  jest.useFakeTimers({ now: Date.now() });
+  const store = loadStore(API_URL, tokenStorage);
+  await jest.advanceTimersByTimeAsync(0);
+  return store;
+}
+
 type RenderOptions = {
   /** The route's path and query parameters. */
   params?: Record<string, string>;
@@ -30,9 +38,8 @@ export async function renderScreen(
   Component: () => ReactNode,
   { params, isSignedIn = true, adapters: overrides }: RenderOptions = {},
 ) {
-  jest.useFakeTimers({ now: Date.now() });
   const adapters = createTestAdapters(overrides);
-  const store = await loadStore(API_URL, adapters.tokenStorage);
+  const store = await loadTestStore(adapters.tokenStorage);
   if (isSignedIn) store.dispatch(signedIn(TEST_SESSION));
   const { getPathname, getSearchParams } = renderRouter(
     {

@@ -3,6 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configure } from "@testing-library/react-native";
 
 import { server } from "./server";
+import { FakeWebSocket } from "./socket";
 
 // expo-router/testing-library mocks Reanimated, and a sheet cannot close with that mock.
 jest.dontMock("react-native-reanimated");
@@ -28,6 +29,8 @@ beforeAll(() => server.listen({ onUnhandledRequest: "error" }));
 beforeEach(async () => {
   jest.clearAllMocks();
   server.resetHandlers();
+  FakeWebSocket.reset();
+  Object.defineProperty(globalThis, "WebSocket", { value: FakeWebSocket, configurable: true });
   await AsyncStorage.clear();
 });
 afterEach(() => jest.clearAllTimers());

@@ -3,6 +3,7 @@ export const addTagTypes = [
   "health",
   "auth",
   "coaches",
+  "account",
   "places",
   "teams",
   "notifications",
@@ -10,6 +11,9 @@ export const addTagTypes = [
   "matches",
   "announcements",
   "challenges",
+  "statistics",
+  "search",
+  "moderation",
   "realtime",
 ] as const;
 const injectedRtkApi = api
@@ -86,6 +90,14 @@ const injectedRtkApi = api
       getOwnCoach: build.query<GetOwnCoachApiResponse, GetOwnCoachApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ["coaches"],
+      }),
+      deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "DELETE",
+          body: queryArg.accountDeletion,
+        }),
+        invalidatesTags: ["account"],
       }),
       updateOwnCoach: build.mutation<UpdateOwnCoachApiResponse, UpdateOwnCoachApiArg>({
         query: (queryArg) => ({
@@ -411,6 +423,153 @@ const injectedRtkApi = api
         }),
         providesTags: ["challenges"],
       }),
+      getLineup: build.query<GetLineupApiResponse, GetLineupApiArg>({
+        query: (queryArg) => ({
+          url: `/matches/${encodeURIComponent(String(queryArg.id))}/lineup`,
+        }),
+        providesTags: ["statistics"],
+      }),
+      replaceLineup: build.mutation<ReplaceLineupApiResponse, ReplaceLineupApiArg>({
+        query: (queryArg) => ({
+          url: `/matches/${encodeURIComponent(String(queryArg.id))}/lineup`,
+          method: "PUT",
+          body: queryArg.lineupInput,
+        }),
+        invalidatesTags: ["statistics"],
+      }),
+      listLeastUsedPlayers: build.query<
+        ListLeastUsedPlayersApiResponse,
+        ListLeastUsedPlayersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/matches/${encodeURIComponent(String(queryArg.id))}/least-used-players`,
+        }),
+        providesTags: ["statistics"],
+      }),
+      getTeamSeason: build.query<GetTeamSeasonApiResponse, GetTeamSeasonApiArg>({
+        query: (queryArg) => ({
+          url: `/teams/${encodeURIComponent(String(queryArg.id))}/season`,
+          params: {
+            startYear: queryArg.startYear,
+          },
+        }),
+        providesTags: ["statistics"],
+      }),
+      searchCoaches: build.query<SearchCoachesApiResponse, SearchCoachesApiArg>({
+        query: (queryArg) => ({
+          url: `/search/coaches`,
+          params: {
+            query: queryArg.query,
+            sport: queryArg.sport,
+            category: queryArg.category,
+            level: queryArg.level,
+            region: queryArg.region,
+            teamId: queryArg.teamId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["search"],
+      }),
+      searchTeams: build.query<SearchTeamsApiResponse, SearchTeamsApiArg>({
+        query: (queryArg) => ({
+          url: `/search/teams`,
+          params: {
+            query: queryArg.query,
+            sport: queryArg.sport,
+            category: queryArg.category,
+            level: queryArg.level,
+            region: queryArg.region,
+            teamId: queryArg.teamId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["search"],
+      }),
+      getCoachProfile: build.query<GetCoachProfileApiResponse, GetCoachProfileApiArg>({
+        query: (queryArg) => ({
+          url: `/coaches/${encodeURIComponent(String(queryArg.id))}`,
+          params: {
+            teamId: queryArg.teamId,
+          },
+        }),
+        providesTags: ["search"],
+      }),
+      listAlerts: build.query<ListAlertsApiResponse, ListAlertsApiArg>({
+        query: () => ({ url: `/alerts` }),
+        providesTags: ["search"],
+      }),
+      createAlert: build.mutation<CreateAlertApiResponse, CreateAlertApiArg>({
+        query: (queryArg) => ({
+          url: `/alerts`,
+          method: "POST",
+          body: queryArg.alertCreation,
+        }),
+        invalidatesTags: ["search"],
+      }),
+      deleteAlert: build.mutation<DeleteAlertApiResponse, DeleteAlertApiArg>({
+        query: (queryArg) => ({
+          url: `/alerts/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["search"],
+      }),
+      listSharedOpenItems: build.query<ListSharedOpenItemsApiResponse, ListSharedOpenItemsApiArg>({
+        query: (queryArg) => ({
+          url: `/coaches/${encodeURIComponent(String(queryArg.id))}/open-items`,
+        }),
+        providesTags: ["moderation"],
+      }),
+      blockCoach: build.mutation<BlockCoachApiResponse, BlockCoachApiArg>({
+        query: (queryArg) => ({
+          url: `/coaches/${encodeURIComponent(String(queryArg.id))}/block`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["moderation"],
+      }),
+      unblockCoach: build.mutation<UnblockCoachApiResponse, UnblockCoachApiArg>({
+        query: (queryArg) => ({
+          url: `/coaches/${encodeURIComponent(String(queryArg.id))}/block`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["moderation"],
+      }),
+      listBlockedCoaches: build.query<ListBlockedCoachesApiResponse, ListBlockedCoachesApiArg>({
+        query: (queryArg) => ({
+          url: `/me/blocks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["moderation"],
+      }),
+      createAbuseReport: build.mutation<CreateAbuseReportApiResponse, CreateAbuseReportApiArg>({
+        query: (queryArg) => ({
+          url: `/abuse-reports`,
+          method: "POST",
+          body: queryArg.abuseReportCreation,
+        }),
+        invalidatesTags: ["moderation"],
+      }),
+      listTeamOpenItems: build.query<ListTeamOpenItemsApiResponse, ListTeamOpenItemsApiArg>({
+        query: (queryArg) => ({
+          url: `/teams/${encodeURIComponent(String(queryArg.id))}/open-items`,
+        }),
+        providesTags: ["account"],
+      }),
+      archiveTeam: build.mutation<ArchiveTeamApiResponse, ArchiveTeamApiArg>({
+        query: (queryArg) => ({
+          url: `/teams/${encodeURIComponent(String(queryArg.id))}/archive`,
+          method: "POST",
+        }),
+        invalidatesTags: ["account"],
+      }),
+      requestDataExport: build.mutation<RequestDataExportApiResponse, RequestDataExportApiArg>({
+        query: () => ({ url: `/me/export`, method: "POST" }),
+        invalidatesTags: ["account"],
+      }),
       requireSocketUpgrade: build.query<
         RequireSocketUpgradeApiResponse,
         RequireSocketUpgradeApiArg
@@ -454,6 +613,10 @@ export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
 export type GetOwnCoachApiResponse = /** status 200 Successful Response */ OwnCoach;
 export type GetOwnCoachApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = {
+  accountDeletion: AccountDeletion;
+};
 export type UpdateOwnCoachApiResponse = /** status 200 Successful Response */ OwnCoach;
 export type UpdateOwnCoachApiArg = {
   coachUpdate: CoachUpdate;
@@ -637,6 +800,96 @@ export type ListSuggestedOpponentsApiResponse =
 export type ListSuggestedOpponentsApiArg = {
   id: string;
 };
+export type GetLineupApiResponse = /** status 200 Successful Response */ Lineup;
+export type GetLineupApiArg = {
+  id: string;
+};
+export type ReplaceLineupApiResponse = /** status 200 Successful Response */ Lineup;
+export type ReplaceLineupApiArg = {
+  id: string;
+  lineupInput: LineupInput;
+};
+export type ListLeastUsedPlayersApiResponse =
+  /** status 200 Successful Response */ PagePlayerSeason;
+export type ListLeastUsedPlayersApiArg = {
+  id: string;
+};
+export type GetTeamSeasonApiResponse = /** status 200 Successful Response */ TeamSeason;
+export type GetTeamSeasonApiArg = {
+  id: string;
+  startYear?: number | null;
+};
+export type SearchCoachesApiResponse = /** status 200 Successful Response */ PageCoachSearchResult;
+export type SearchCoachesApiArg = {
+  query?: string;
+  sport?: Sport | null;
+  category?: Category | null;
+  level?: Level | null;
+  region?: Region | null;
+  /** The own team that distances are measured from. */
+  teamId?: string | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type SearchTeamsApiResponse = /** status 200 Successful Response */ PageTeamSearchResult;
+export type SearchTeamsApiArg = {
+  query?: string;
+  sport?: Sport | null;
+  category?: Category | null;
+  level?: Level | null;
+  region?: Region | null;
+  /** The own team that distances are measured from. */
+  teamId?: string | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetCoachProfileApiResponse = /** status 200 Successful Response */ CoachProfile;
+export type GetCoachProfileApiArg = {
+  id: string;
+  /** The own team that distances are measured from. */
+  teamId?: string | null;
+};
+export type ListAlertsApiResponse = /** status 200 Successful Response */ PageSavedAlert;
+export type ListAlertsApiArg = void;
+export type CreateAlertApiResponse = /** status 201 Successful Response */ SavedAlert;
+export type CreateAlertApiArg = {
+  alertCreation: AlertCreation;
+};
+export type DeleteAlertApiResponse = unknown;
+export type DeleteAlertApiArg = {
+  id: string;
+};
+export type ListSharedOpenItemsApiResponse = /** status 200 Successful Response */ PageOpenItem;
+export type ListSharedOpenItemsApiArg = {
+  id: string;
+};
+export type BlockCoachApiResponse = unknown;
+export type BlockCoachApiArg = {
+  id: string;
+};
+export type UnblockCoachApiResponse = unknown;
+export type UnblockCoachApiArg = {
+  id: string;
+};
+export type ListBlockedCoachesApiResponse = /** status 200 Successful Response */ PageBlockedCoach;
+export type ListBlockedCoachesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateAbuseReportApiResponse = unknown;
+export type CreateAbuseReportApiArg = {
+  abuseReportCreation: AbuseReportCreation;
+};
+export type ListTeamOpenItemsApiResponse = /** status 200 Successful Response */ PageOpenItem;
+export type ListTeamOpenItemsApiArg = {
+  id: string;
+};
+export type ArchiveTeamApiResponse = unknown;
+export type ArchiveTeamApiArg = {
+  id: string;
+};
+export type RequestDataExportApiResponse = unknown;
+export type RequestDataExportApiArg = void;
 export type RequireSocketUpgradeApiResponse = unknown;
 export type RequireSocketUpgradeApiArg = void;
 export type Health = {
@@ -645,6 +898,7 @@ export type Health = {
 export type FieldError = {
   field: string;
   code:
+    | "alert_limit_reached"
     | "announcement_closed"
     | "announcement_limit_reached"
     | "body_too_large"
@@ -674,6 +928,7 @@ export type FieldError = {
     | "required"
     | "same_coach"
     | "service_unavailable"
+    | "sport_locked"
     | "sport_mismatch"
     | "start_too_early"
     | "suspended"
@@ -684,12 +939,15 @@ export type FieldError = {
     | "too_short"
     | "too_small"
     | "unauthorized"
-    | "unverified";
+    | "unknown_player"
+    | "unverified"
+    | "wrong_password";
   message: string;
   limit: number | null;
 };
 export type ErrorResponse = {
   code:
+    | "alert_limit_reached"
     | "announcement_closed"
     | "announcement_limit_reached"
     | "body_too_large"
@@ -719,6 +977,7 @@ export type ErrorResponse = {
     | "required"
     | "same_coach"
     | "service_unavailable"
+    | "sport_locked"
     | "sport_mismatch"
     | "start_too_early"
     | "suspended"
@@ -729,7 +988,9 @@ export type ErrorResponse = {
     | "too_short"
     | "too_small"
     | "unauthorized"
-    | "unverified";
+    | "unknown_player"
+    | "unverified"
+    | "wrong_password";
   message: string;
   fieldErrors?: FieldError[];
 };
@@ -787,6 +1048,9 @@ export type SignInResult = {
 };
 export type Credentials = {
   email: string;
+  password: string;
+};
+export type AccountDeletion = {
   password: string;
 };
 export type CoachUpdate = {
@@ -1470,6 +1734,171 @@ export type PageSuggestedOpponent = {
   items: SuggestedOpponent[];
   nextCursor: string | null;
 };
+export type LineupPlayer = {
+  id: string;
+  name: string;
+  number: number;
+  played: boolean;
+};
+export type Lineup = {
+  /** The whole squad, by shirt number. */
+  players: LineupPlayer[];
+};
+export type LineupInput = {
+  playerIds: string[];
+};
+export type PlayerSeason = {
+  id: string;
+  name: string;
+  number: number;
+  matchCount: number;
+  goalCount: number;
+};
+export type PagePlayerSeason = {
+  items: PlayerSeason[];
+  nextCursor: string | null;
+};
+export type TeamSeason = {
+  startYear: number;
+  matchCount: number;
+  won: number;
+  drawn: number;
+  lost: number;
+  goalsFor: number;
+  goalsAgainst: number;
+  /** Most recent first, across seasons. */
+  recentForm: Outcome[];
+  topScorers: PlayerSeason[];
+  /** The whole squad, fewest matches first. */
+  players: PlayerSeason[];
+};
+export type TeamProfile = {
+  id: string;
+  coachId: string;
+  club: string;
+  name: string;
+  sport: Sport;
+  category: Category;
+  level: Level;
+  kitColor: KitColor;
+  gender: Gender | null;
+  playersPerSide: number | null;
+  division: string | null;
+  region: Region;
+  groundAddress: string;
+  groundLat: number;
+  groundLng: number;
+  groundCommune: string;
+  groundDepartmentCode: string;
+  prefDays: Weekday[];
+  prefSide: SidePreference;
+  prefNote: string;
+  /** Null when the viewer has no team. */
+  distanceKm: number | null;
+  /** Most recent first. */
+  recentForm: Outcome[];
+};
+export type CoachSearchResult = {
+  /** The id of the coach. */
+  id: string;
+  coach: CoachSummary;
+  /** The coach's team that fits the search best. */
+  team: TeamProfile | null;
+};
+export type PageCoachSearchResult = {
+  items: CoachSearchResult[];
+  nextCursor: string | null;
+};
+export type TeamSearchResult = {
+  /** The id of the team. */
+  id: string;
+  coach: CoachSummary;
+  team: TeamProfile;
+};
+export type PageTeamSearchResult = {
+  items: TeamSearchResult[];
+  nextCursor: string | null;
+};
+export type CoachProfile = {
+  id: string;
+  firstName: string;
+  lastName: string;
+  region: Region;
+  avatarUrl: string | null;
+  playedMatchCount: number;
+  teams: TeamProfile[];
+};
+export type SearchTarget = "coaches" | "teams";
+export type SavedAlert = {
+  id: string;
+  target: SearchTarget;
+  sport: Sport | null;
+  category: Category | null;
+  level: Level | null;
+  region: Region | null;
+  createdAt: string;
+};
+export type PageSavedAlert = {
+  items: SavedAlert[];
+  nextCursor: string | null;
+};
+export type AlertCreation = {
+  sport?: Sport | null;
+  category?: Category | null;
+  level?: Level | null;
+  region?: Region | null;
+  target: SearchTarget;
+};
+export type OpenItemKind = "announcement" | "interest" | "challenge" | "match";
+export type OpenItem = {
+  kickoff: string;
+  date: string;
+  time: string;
+  utcOffsetMinutes: number;
+  place: string;
+  lat: number;
+  lng: number;
+  commune: string;
+  departmentCode: string;
+  kind: OpenItemKind;
+  id: string;
+  ownTeamName: string;
+  /** Null for an announcement. */
+  opponentClub: string | null;
+};
+export type PageOpenItem = {
+  items: OpenItem[];
+  nextCursor: string | null;
+};
+export type BlockedCoach = {
+  id: string;
+  firstName: string;
+  lastName: string;
+  region: Region;
+  avatarUrl: string | null;
+  blockedAt: string;
+};
+export type PageBlockedCoach = {
+  items: BlockedCoach[];
+  nextCursor: string | null;
+};
+export type AbuseSubjectType = "coach" | "announcement" | "conversation";
+export type AbuseReason =
+  | "spam"
+  | "harassment"
+  | "inappropriate_content"
+  | "fake_profile"
+  | "child_safety"
+  | "other";
+export type AbuseReportCreation = {
+  subjectType: AbuseSubjectType;
+  /** For a conversation, the id of the other coach. */
+  subjectId: string;
+  reason?: AbuseReason;
+  note?: string;
+  /** Idempotency key. */
+  clientId?: string;
+};
 export type AddGoalCommand = {
   /** Idempotency key. */
   clientId: string;
@@ -1537,6 +1966,7 @@ export type CommandRejectedFrame = {
   clientId: string | null;
   status: number;
   code:
+    | "alert_limit_reached"
     | "announcement_closed"
     | "announcement_limit_reached"
     | "body_too_large"
@@ -1566,6 +1996,7 @@ export type CommandRejectedFrame = {
     | "required"
     | "same_coach"
     | "service_unavailable"
+    | "sport_locked"
     | "sport_mismatch"
     | "start_too_early"
     | "suspended"
@@ -1576,7 +2007,9 @@ export type CommandRejectedFrame = {
     | "too_short"
     | "too_small"
     | "unauthorized"
-    | "unverified";
+    | "unknown_player"
+    | "unverified"
+    | "wrong_password";
   message: string;
   fieldErrors: FieldError[];
   retryAfterSeconds: number | null;
@@ -1653,6 +2086,7 @@ export const {
   useSignInMutation,
   useSignOutMutation,
   useGetOwnCoachQuery,
+  useDeleteAccountMutation,
   useUpdateOwnCoachMutation,
   useSearchPlacesQuery,
   useListOwnTeamsQuery,
@@ -1691,5 +2125,23 @@ export const {
   useDeclineChallengeMutation,
   useWithdrawChallengeMutation,
   useListSuggestedOpponentsQuery,
+  useGetLineupQuery,
+  useReplaceLineupMutation,
+  useListLeastUsedPlayersQuery,
+  useGetTeamSeasonQuery,
+  useSearchCoachesQuery,
+  useSearchTeamsQuery,
+  useGetCoachProfileQuery,
+  useListAlertsQuery,
+  useCreateAlertMutation,
+  useDeleteAlertMutation,
+  useListSharedOpenItemsQuery,
+  useBlockCoachMutation,
+  useUnblockCoachMutation,
+  useListBlockedCoachesQuery,
+  useCreateAbuseReportMutation,
+  useListTeamOpenItemsQuery,
+  useArchiveTeamMutation,
+  useRequestDataExportMutation,
   useRequireSocketUpgradeQuery,
 } = injectedRtkApi;

@@ -1,6 +1,15 @@
 // Generated from server/openapi.json by `npm run generate`.
 
 export const enumValues = {
+  AbuseReason: [
+    "spam",
+    "harassment",
+    "inappropriate_content",
+    "fake_profile",
+    "child_safety",
+    "other",
+  ],
+  AbuseSubjectType: ["coach", "announcement", "conversation"],
   AnnouncementSort: ["recent", "soonest"],
   AnnouncementStatus: ["open", "matched", "cancelled", "expired"],
   Category: [
@@ -67,6 +76,7 @@ export const enumValues = {
     "result_disputed",
     "result_confirmed",
   ],
+  OpenItemKind: ["announcement", "interest", "challenge", "match"],
   Outcome: ["won", "drawn", "lost"],
   Region: [
     "auvergne_rhone_alpes",
@@ -88,6 +98,7 @@ export const enumValues = {
     "pays_de_la_loire",
     "provence_alpes_cote_d_azur",
   ],
+  SearchTarget: ["coaches", "teams"],
   Side: ["home", "away"],
   SidePreference: ["home", "away", "either"],
   SourceType: ["announcement", "challenge"],
@@ -97,6 +108,8 @@ export const enumValues = {
 } as const;
 
 export const fieldLimits = {
+  AbuseReportCreation: { note: { maxLength: 500 } },
+  AccountDeletion: { password: { maxLength: 128 } },
   AddGoalCommand: { minute: { maximum: 120, minimum: 1 } },
   AnnouncementCreation: {
     place: { maxLength: 200, minLength: 1 },
@@ -115,6 +128,7 @@ export const fieldLimits = {
     lastName: { maxLength: 80, minLength: 1 },
   },
   Credentials: { password: { maxLength: 128 } },
+  LineupInput: { playerIds: { maxItems: 99 } },
   MatchCancellation: { reason: { maxLength: 500 } },
   PasswordReset: { password: { maxLength: 128, minLength: 8 } },
   PlayerInput: { name: { maxLength: 80, minLength: 1 }, number: { maximum: 99, minimum: 1 } },

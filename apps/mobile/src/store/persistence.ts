@@ -7,8 +7,8 @@ import { deserializeCache, serializeCache } from "./cacheSnapshot";
 import type { RootState } from "./rootReducer";
 import { selectSession } from "./session";
 
-const STORAGE_KEY_PREFIX = "amical.v1.";
-const PERSISTED_SLICES: (keyof RootState)[] = ["api", "feedFilters", "preferences"];
+export const STORAGE_KEY_PREFIX = "amical.v1.";
+const PERSISTED_SLICES: (keyof RootState)[] = ["api", "feedFilters", "preferences", "serverClock"];
 const PERSIST_THROTTLE_MS = 500;
 
 export function createPersistenceEnhancer(getState: () => RootState): StoreEnhancer {

@@ -3,14 +3,20 @@ import { combineSlices } from "@reduxjs/toolkit";
 
 import { feedFiltersSlice } from "./feedFilters";
 import { networkSlice } from "./network";
+import { offlineQueueSlice } from "./offlineQueue/slice";
 import { preferencesSlice } from "./preferences";
+import { connectionSlice } from "./realtime/connection";
+import { serverClockSlice } from "./serverClock";
 import { sessionSlice } from "./session";
 
 export const rootReducer = combineSlices(
   api,
+  connectionSlice,
   feedFiltersSlice,
   networkSlice,
+  offlineQueueSlice,
   preferencesSlice,
+  serverClockSlice,
   sessionSlice,
 );
 

@@ -1,64 +1,69 @@
-import { api, type ApiExtraArgument } from "@amical/api-client";
-import { configureStore, createListenerMiddleware, type Middleware } from "@reduxjs/toolkit";
-import { REMEMBER_REHYDRATED, rememberReducer } from "redux-remember";
+import { api } from "@amical/api-client";
+import { configureStore, createListenerMiddleware, type Store } from "@reduxjs/toolkit";
+import { rememberReducer } from "redux-remember";
 
 import type { TokenStorage } from "../adapters/types";
 import { createBaseQuery } from "./baseQuery";
 import { retainCacheEntries } from "./cacheRetention";
+import { addOfflineQueueListeners } from "./offlineQueue/listeners";
 import { createPersistenceEnhancer } from "./persistence";
+import { addRealtimeListeners } from "./realtime/listeners";
+import { RealtimeClient } from "./realtime/RealtimeClient";
 import { rootReducer, type RootState } from "./rootReducer";
-import { selectSession, type Session, signedIn, signedOut } from "./session";
+import { selectSession, type Session, signedIn } from "./session";
+import { addSessionListeners } from "./sessionListeners";
+import type { AppDispatch, StoreServices } from "./types";
 
-function configureAppStore(
-  apiUrl: string,
-  session: Session | null,
-  listenerMiddleware: Middleware,
-) {
-  const getState = (): RootState => store.getState();
-  const extraArgument: ApiExtraArgument = {
-    baseQuery: createBaseQuery(apiUrl, () => selectSession(getState())?.token),
-  };
-  const store = configureStore({
-    reducer: rememberReducer(rootReducer),
-    preloadedState: { session: { current: session }, network: { apiUrl, isOffline: false } },
-    middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({
-        thunk: { extraArgument },
-        immutableCheck: false,
-        serializableCheck: false,
-      })
-        .prepend(listenerMiddleware)
-        .concat(retainCacheEntries, api.middleware),
-    enhancers: (getDefaultEnhancers) =>
-      getDefaultEnhancers().concat(createPersistenceEnhancer(getState)),
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+function waitForNextAction(store: Store): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = store.subscribe(() => {
+      unsubscribe();
+      resolve();
+    });
   });
-  return store;
 }
-
-export type AppStore = ReturnType<typeof configureAppStore>;
-export type AppDispatch = AppStore["dispatch"];
 
 /** Resolves once the remembered session, the preferences and the cache are in the store. */
 export async function loadStore(apiUrl: string, tokenStorage: TokenStorage): Promise<AppStore> {
   const storedSession: Session | null = JSON.parse((await tokenStorage.load()) ?? "null");
-  const listener = createListenerMiddleware();
-  listener.startListening({
-    actionCreator: signedIn,
-    effect: async ({ payload: session }) => {
-      if (session.isRemembered) await tokenStorage.save(JSON.stringify(session));
-    },
+  const services: StoreServices = {
+    baseQuery: createBaseQuery(apiUrl, () => selectSession(store.getState())?.token),
+    realtime: new RealtimeClient(`${apiUrl.replace(/^http/, "ws")}/ws`, (action) =>
+      store.dispatch(action),
+    ),
+    tokenStorage,
+  };
+
+  const { middleware, startListening } = createListenerMiddleware<
+    RootState,
+    AppDispatch,
+    StoreServices
+  >({ extra: services });
+  addSessionListeners(startListening);
+  addRealtimeListeners(startListening);
+  addOfflineQueueListeners(startListening);
+
+  const store: AppStore = configureStore({
+    reducer: rememberReducer(rootReducer),
+    // The session is there from the start, or persistence would empty the stored cache.
+    preloadedState: { session: { current: storedSession }, network: { apiUrl, isOffline: false } },
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // Both development checks walk the whole cache on each action.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(middleware)
+        .concat(retainCacheEntries, api.middleware),
+    enhancers: (getDefaultEnhancers) =>
+      getDefaultEnhancers().concat(createPersistenceEnhancer(() => store.getState())),
   });
-  listener.startListening({
-    actionCreator: signedOut,
-    effect: async (_action, { dispatch }) => {
-      dispatch(api.util.resetApiState());
-      await tokenStorage.clear();
-    },
-  });
-  const rehydration = new Promise((resolve) => {
-    listener.startListening({ type: REMEMBER_REHYDRATED, effect: resolve });
-  });
-  const store = configureAppStore(apiUrl, storedSession, listener.middleware);
-  await rehydration;
+
+  // Rehydration is the first action that the store receives.
+  await waitForNextAction(store);
+  if (storedSession) store.dispatch(signedIn(storedSession));
   return store;
 }

@@ -1,5 +1,5 @@
 import { createRef, type ReactNode, type RefObject, useState } from "react";
-import { Keyboard } from "react-native";
+import { Keyboard, useWindowDimensions } from "react-native";
 import ActionSheet, { type ActionSheetRef, ScrollView } from "react-native-actions-sheet";
 import { XStack, YStack } from "tamagui";
 
@@ -7,6 +7,8 @@ import { useColors } from "../theme/useColors";
 import { Text } from "./Text";
 
 const CORNER_RADIUS = 24;
+/** Leaves part of the backdrop visible, to be tapped. */
+const MAX_HEIGHT_RATIO = 0.84;
 
 export type SheetController = {
   open: () => void;
@@ -60,6 +62,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   const colors = useColors();
+  const { height: windowHeight } = useWindowDimensions();
   return (
     <ActionSheet
       {...sheet.actionSheetProps}
@@ -75,6 +78,7 @@ export function Sheet({
     >
       <YStack
         flexShrink={1}
+        maxHeight={windowHeight * MAX_HEIGHT_RATIO}
         gap="$3"
         paddingTop="$2"
         paddingBottom="$4"

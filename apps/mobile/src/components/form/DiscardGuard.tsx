@@ -2,18 +2,24 @@ import { useSheet } from "@amical/ui";
 import { useNavigation } from "expo-router";
 import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
 import { type ReactNode, useRef } from "react";
+import { type Control, type FieldValues, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "../ConfirmSheet";
 
-/** Asks before its screen is left by any means, while `hasUnsavedChanges`. */
-export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }): ReactNode {
+/** Asks before its screen is left by any means, while the form has unsaved changes. */
+export function DiscardGuard<Values extends FieldValues, ValidValues>({
+  control,
+}: {
+  control: Control<Values, unknown, ValidValues>;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sheet = useSheet();
   const blockedActionRef = useRef<NavigationAction>(null);
+  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+  usePreventRemove(isDirty && !isSubmitting && !isSubmitSuccessful, ({ data }) => {
     blockedActionRef.current = data.action;
     sheet.open();
   });

@@ -27,7 +27,7 @@ export function SignUpScreen(): ReactNode {
     resolver: zodResolver(signUpSchema),
     defaultValues: { firstName: "", lastName: "", email: "", password: "" },
   });
-  const { control, setFocus, formState } = form;
+  const { control, setFocus } = form;
   const submission = useFormSubmission(form, async (values) => {
     await registerCoach({ registration: { ...values, language: getCurrentLanguage() } }).unwrap();
     router.replace({
@@ -87,7 +87,7 @@ export function SignUpScreen(): ReactNode {
         />
         <LegalNotice />
       </ScreenScroll>
-      <DiscardGuard hasUnsavedChanges={formState.isDirty && !submission.isRunning} />
+      <DiscardGuard control={control} />
     </Screen>
   );
 }

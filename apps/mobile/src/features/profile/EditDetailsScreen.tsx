@@ -32,7 +32,7 @@ function DetailsForm({ coach }: { coach: OwnCoach }): ReactNode {
   const regionOptions = useRegionOptions();
   const [updateOwnCoach] = useUpdateOwnCoachMutation();
   const form = useForm({ resolver: zodResolver(coachDetailsSchema), defaultValues: coach });
-  const { control, setFocus, formState } = form;
+  const { control, setFocus } = form;
   const submission = useFormSubmission(form, async (coachUpdate) => {
     await updateOwnCoach({ coachUpdate }).unwrap();
     showToast(t("profile.details.saved"));
@@ -68,7 +68,7 @@ function DetailsForm({ coach }: { coach: OwnCoach }): ReactNode {
           presentation="sheet"
         />
       </ScreenScroll>
-      <DiscardGuard hasUnsavedChanges={formState.isDirty && !submission.isRunning} />
+      <DiscardGuard control={control} />
     </Screen>
   );
 }

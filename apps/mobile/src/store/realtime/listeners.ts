@@ -1,0 +1,26 @@
+import { addTagTypes, api } from "@amical/api-client";
+import { isAnyOf } from "@reduxjs/toolkit";
+
+import type { StartListening } from "../types";
+import { applyFrame } from "./cacheUpdates";
+import { frameReceived, socketConnected } from "./connection";
+
+export function addRealtimeListeners(startListening: StartListening): void {
+  startListening({
+    actionCreator: frameReceived,
+    effect: ({ payload: frame }, { dispatch }) => dispatch(applyFrame(frame)),
+  });
+
+  // The server does not replay the events that the socket missed.
+  startListening({
+    actionCreator: socketConnected,
+    effect: (_action, { dispatch }) => {
+      dispatch(api.util.invalidateTags([...addTagTypes, "thread"]));
+    },
+  });
+
+  startListening({
+    matcher: isAnyOf(api.internalActions.onOnline, api.internalActions.onFocus),
+    effect: (_action, { extra }) => extra.realtime.checkConnection(),
+  });
+}
