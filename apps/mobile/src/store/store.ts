@@ -10,7 +10,7 @@ import { createPersistenceEnhancer } from "./persistence";
 import { addRealtimeListeners } from "./realtime/listeners";
 import { RealtimeClient } from "./realtime/RealtimeClient";
 import { rootReducer, type RootState } from "./rootReducer";
-import { selectSession, type Session, signedIn } from "./session";
+import { selectSession, type Session, signedIn, signedOut } from "./session";
 import { addSessionListeners } from "./sessionListeners";
 import type { AppDispatch, StoreServices } from "./types";
 
@@ -64,6 +64,7 @@ export async function loadStore(apiUrl: string, tokenStorage: TokenStorage): Pro
 
   // Rehydration is the first action that the store receives.
   await waitForNextAction(store);
-  if (storedSession) store.dispatch(signedIn(storedSession));
+  // `signedOut` erases a cache that an interrupted sign-out has left behind.
+  store.dispatch(storedSession ? signedIn(storedSession) : signedOut());
   return store;
 }
