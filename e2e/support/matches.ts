@@ -1,0 +1,59 @@
+import type {
+  ChallengeCreation,
+  ChallengeDetail,
+  MatchDetail,
+  ScoreReportInput,
+} from "@amical/api-client";
+
+import { type Api, createCoach, createTeam, getParisSlot, MONTREUIL, VINCENNES } from "./api";
+
+export type Opponents = Awaited<ReturnType<typeof createOpponents>>;
+
+/** Creates two coaches with one team each. */
+export async function createOpponents(api: Api) {
+  const [homeCoach, awayCoach] = await Promise.all([
+    createCoach(api, { firstName: "Hugo", lastName: "Lambert" }),
+    createCoach(api, { firstName: "Alice", lastName: "Moreau" }),
+  ]);
+  const [homeTeam, awayTeam] = await Promise.all([
+    createTeam(homeCoach, {
+      kitColor: "blue",
+      players: [
+        { number: 7, name: "Inès" },
+        { number: 9, name: "Noah" },
+      ],
+    }),
+    createTeam(awayCoach, { kitColor: "red", players: [{ number: 10, name: "Jade" }] }, VINCENNES),
+  ]);
+  return { homeCoach, awayCoach, homeTeam, awayTeam };
+}
+
+/** Schedules a match through an accepted challenge. The default `slot` allows an immediate start. */
+export async function scheduleMatch(
+  { homeCoach, awayCoach, homeTeam, awayTeam }: Opponents,
+  slot = getParisSlot({ minutes: 15 }),
+) {
+  const challenge = await homeCoach.request<ChallengeDetail>("POST", "/challenges", {
+    fromTeamId: homeTeam.id,
+    toTeamId: awayTeam.id,
+    venue: "our_ground",
+    ...MONTREUIL,
+    ...slot,
+  } satisfies ChallengeCreation);
+  return awayCoach.request<MatchDetail>("POST", `/challenges/${challenge.id}/accept`);
+}
+
+/** Schedules a match and confirms `score`, with the server's clock moved past kickoff meanwhile. */
+export async function createConfirmedMatch(
+  api: Api,
+  opponents: Opponents,
+  score: ScoreReportInput,
+) {
+  const { id } = await scheduleMatch(opponents);
+  const path = `/matches/${id}/score-report`;
+  await api.request("POST", "/dev/clock", { offsetSeconds: 3600 });
+  await opponents.awayCoach.request("PUT", path, score);
+  const match = await opponents.homeCoach.request<MatchDetail>("PUT", path, score);
+  await api.request("POST", "/dev/clock", { offsetSeconds: 0 });
+  return match;
+}
