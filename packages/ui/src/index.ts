@@ -5,7 +5,7 @@ export { Badge, BadgeRow } from "./components/Badge";
 export { Banner } from "./components/Banner";
 export { Button, type ButtonProps, type ButtonVariant } from "./components/Button";
 export { Card, Divider, RowGroup } from "./components/Card";
-export { Chip, ChipRow } from "./components/Chip";
+export { Chip, ChipGroup, ChipRow } from "./components/Chip";
 export { CountBadge } from "./components/CountBadge";
 export { EmptyState } from "./components/EmptyState";
 export { Field } from "./components/Field";

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { styled, XStack } from "tamagui";
 
 import { Icon } from "./Icon";
+import type { Option } from "./option";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -55,3 +56,32 @@ export function Chip({
 }
 
 export const ChipRow = styled(XStack, { flexWrap: "wrap", columnGap: "$2" });
+
+type ChipGroupProps<Value> = {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+};
+
+/** Chips of which at most one is selected. */
+export function ChipGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChipGroupProps<Value>): ReactNode {
+  return (
+    <ChipRow role="radiogroup" aria-label={label}>
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          role="radio"
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ChipRow>
+  );
+}

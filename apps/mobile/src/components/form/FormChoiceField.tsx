@@ -1,4 +1,4 @@
-import { Chip, ChipRow, Field, type Option, SegmentedControl, SelectField } from "@amical/ui";
+import { ChipGroup, Field, type Option, SegmentedControl, SelectField } from "@amical/ui";
 import type { ReactNode } from "react";
 import {
   type FieldPath,
@@ -57,17 +57,7 @@ export function FormChoiceField<
       {presentation === "segments" ? (
         <SegmentedControl label={label} options={options} value={value} onChange={onChange} />
       ) : (
-        <ChipRow role="radiogroup" aria-label={label}>
-          {options.map((option) => (
-            <Chip
-              key={option.label}
-              role="radio"
-              label={option.label}
-              isSelected={option.value === value}
-              onPress={() => onChange(option.value)}
-            />
-          ))}
-        </ChipRow>
+        <ChipGroup label={label} options={options} value={value} onChange={onChange} />
       )}
     </Field>
   );
