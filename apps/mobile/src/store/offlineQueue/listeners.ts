@@ -7,9 +7,11 @@ import { selectIsSocketConnected } from "../realtime/connection";
 import type { RootState } from "../rootReducer";
 import { selectSession, signedIn, signedOut } from "../session";
 import type { AppListenerApi, StartListening } from "../types";
+import { deleteRetractedGoal } from "./goalRetraction";
 import {
   commandRejected,
   commandRemoved,
+  commandSent,
   type QueuedCommand,
   queueRestored,
   selectQueuedCommands,
@@ -20,58 +22,70 @@ function selectSendableCommand(state: RootState): QueuedCommand | undefined {
   return selectIsSocketConnected(state) ? selectQueuedCommands(state)[0] : undefined;
 }
 
-/** Writes the queue after each change, until the listener is cancelled. */
-async function persistQueue(
-  coachId: string,
-  { getState, condition, pause }: AppListenerApi,
-): Promise<never> {
-  while (true) {
-    const savedQueue = getState().offlineQueue;
-    await pause(saveQueue(coachId, savedQueue));
-    if (getState().offlineQueue === savedQueue)
-      await condition((_action, state) => state.offlineQueue !== savedQueue);
+/** Never rejects: when the storage is full, sending the commands is the only way to keep them. */
+async function persistQueue({ offlineQueue: { ownerId, ...queue } }: RootState): Promise<void> {
+  if (ownerId === null) return;
+  await saveQueue(ownerId, queue).catch((error: unknown) =>
+    console.error("Failed to save the offline queue", error),
+  );
+}
+
+/** Sends `command` until it leaves the queue, the socket closes or the session ends. */
+async function deliverCommand(
+  command: QueuedCommand,
+  { dispatch, delay, pause, extra }: AppListenerApi,
+): Promise<void> {
+  for (let failureCount = 0; ; failureCount += 1) {
+    const reply = await pause(extra.realtime.sendCommand(command));
+    // The socket reconnects with its own backoff, and the command is then sent again.
+    if (reply === null) return;
+
+    if (reply.type === "command.accepted") {
+      const isSettled = await pause(dispatch(deleteRetractedGoal(reply.match)));
+      if (isSettled) return void dispatch(commandRemoved(command.clientId));
+    } else if (reply.status === 429 || reply.status >= 500) {
+      await delay((reply.retryAfterSeconds ?? 0) * SECOND_MS);
+    } else if (reply.status === 401) {
+      return void dispatch(signedOut());
+    } else {
+      return void dispatch(commandRejected({ command, error: convertRejection(reply) }));
+    }
+    await delay(computeBackoffMs(failureCount));
   }
 }
 
 /** Sends the commands one at a time and in order, until the listener is cancelled. */
-async function sendQueue(
-  coachId: string,
-  { dispatch, getState, condition, delay, pause, extra }: AppListenerApi,
-): Promise<never> {
-  let failureCount = 0;
+async function sendQueue(listenerApi: AppListenerApi): Promise<never> {
+  const { dispatch, getState, condition, pause } = listenerApi;
   while (true) {
-    if (!selectSendableCommand(getState()))
-      await condition((_action, state) => selectSendableCommand(state) !== undefined);
-    await pause(saveQueue(coachId, getState().offlineQueue));
     const command = selectSendableCommand(getState());
-    if (!command) continue;
-
-    const reply = await pause(extra.realtime.sendCommand(command));
-    // Without a reply the socket reconnects with its own backoff, and the command is sent again.
-    if (reply === null) continue;
-    if (reply.type === "command.accepted") {
-      failureCount = 0;
-      dispatch(commandRemoved(command.clientId));
-    } else if (reply.status === 401) {
-      dispatch(signedOut());
-    } else if (reply.status === 429 || reply.status >= 500) {
-      await delay((reply.retryAfterSeconds ?? 0) * SECOND_MS + computeBackoffMs(failureCount));
-      failureCount += 1;
+    if (command) {
+      dispatch(commandSent(command.clientId));
+      await pause(persistQueue(getState()));
+      await deliverCommand(command, listenerApi);
     } else {
-      dispatch(commandRejected({ command, error: convertRejection(reply) }));
+      await condition((_action, state) => selectSendableCommand(state) !== undefined);
     }
   }
 }
 
 export function addOfflineQueueListeners(startListening: StartListening): void {
+  // Each change starts its own write, so that a sign-out right after it loses nothing.
+  // AsyncStorage runs its operations in order.
+  startListening({
+    predicate: (_action, state, previousState) => state.offlineQueue !== previousState.offlineQueue,
+    effect: (_action, { getState }) => persistQueue(getState()),
+  });
+
   startListening({
     matcher: isAnyOf(signedIn, signedOut),
     effect: async (_action, listenerApi) => {
       listenerApi.cancelActiveListeners();
-      const coachId = selectSession(listenerApi.getState())?.coachId;
-      if (coachId === undefined) return;
-      listenerApi.dispatch(queueRestored(await listenerApi.pause(loadQueue(coachId))));
-      await Promise.all([persistQueue(coachId, listenerApi), sendQueue(coachId, listenerApi)]);
+      const ownerId = selectSession(listenerApi.getState())?.coachId;
+      if (ownerId === undefined) return;
+      const storedQueue = await listenerApi.pause(loadQueue(ownerId));
+      listenerApi.dispatch(queueRestored({ ...storedQueue, ownerId }));
+      await sendQueue(listenerApi);
     },
   });
 }

@@ -11,7 +11,8 @@ function buildStorageKey(coachId: string): string {
 
 export async function loadQueue(coachId: string): Promise<OfflineQueue> {
   const text = await AsyncStorage.getItem(buildStorageKey(coachId));
-  return text === null ? EMPTY_QUEUE : JSON.parse(text);
+  // A queue that an earlier release stored lacks the fields added since.
+  return { ...EMPTY_QUEUE, ...JSON.parse(text ?? "{}") };
 }
 
 export async function saveQueue(coachId: string, queue: OfflineQueue): Promise<void> {

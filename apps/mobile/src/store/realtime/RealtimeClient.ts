@@ -3,12 +3,14 @@ import type {
   CommandAcceptedFrame,
   CommandRejectedFrame,
   PingFrame,
+  PongFrame,
   ServerFrame,
 } from "@amical/api-client";
 import type { UnknownAction } from "@reduxjs/toolkit";
 
 import { computeBackoffMs } from "../../lib/backoff";
 import { SECOND_MS } from "../../lib/dates";
+import { clockOffsetMeasured } from "../serverClock";
 import { signedOut } from "../session";
 import { frameReceived, socketConnected, socketDisconnected } from "./connection";
 
@@ -27,6 +29,8 @@ export class RealtimeClient {
   /** True from the first pong: the server also opens a socket in order to close it with 4401. */
   private isConnected = false;
   private failureCount = 0;
+  /** The device time of the ping that awaits its pong. */
+  private pingSentAt: number | null = null;
   /** The next ping, the deadline of a pong, or the next reconnection. */
   private timer: ReturnType<typeof setTimeout> | undefined;
   private readonly replyHandlers = new Map<string | null, (reply: CommandReply) => void>();
@@ -49,8 +53,17 @@ export class RealtimeClient {
 
   /** Tests the socket, or reconnects without waiting for the backoff. */
   checkConnection(): void {
-    if (this.isConnected) this.sendPing();
+    this.failureCount = 0;
+    if (this.isConnected && this.pingSentAt === null) this.sendPing();
     else this.openSocket();
+  }
+
+  /** Closes the socket and opens another after the backoff. */
+  scheduleReconnection(): void {
+    this.closeSocket();
+    if (this.token === null) return;
+    this.setTimer(() => this.openSocket(), computeBackoffMs(this.failureCount));
+    this.failureCount += 1;
   }
 
   async sendCommand(command: Command): Promise<CommandReply> {
@@ -90,26 +103,25 @@ export class RealtimeClient {
     for (const handleReply of this.replyHandlers.values()) handleReply(null);
   }
 
-  private scheduleReconnection(): void {
-    this.closeSocket();
-    this.setTimer(() => this.openSocket(), computeBackoffMs(this.failureCount));
-    this.failureCount += 1;
-  }
-
   private sendPing(): void {
+    this.pingSentAt = Date.now();
     this.setTimer(() => this.scheduleReconnection(), REPLY_TIMEOUT_MS);
     this.socket?.send(JSON.stringify({ type: "ping" } satisfies PingFrame));
   }
 
   private handleFrame(frame: ServerFrame): void {
     this.dispatch(frameReceived(frame));
-    if (frame.type === "pong") this.handlePong();
+    if (frame.type === "pong") this.handlePong(frame);
     if (frame.type === "command.accepted" || frame.type === "command.rejected") {
       this.replyHandlers.get(frame.clientId)?.(frame);
     }
   }
 
-  private handlePong(): void {
+  private handlePong({ serverTime }: PongFrame): void {
+    // A pong that was buffered while the app was suspended has a stale `serverTime`.
+    if (this.pingSentAt !== null && Date.now() - this.pingSentAt <= REPLY_TIMEOUT_MS)
+      this.dispatch(clockOffsetMeasured(Date.parse(serverTime) - Date.now()));
+    this.pingSentAt = null;
     this.setTimer(() => this.sendPing(), HEARTBEAT_INTERVAL_MS);
     if (this.isConnected) return;
     this.isConnected = true;

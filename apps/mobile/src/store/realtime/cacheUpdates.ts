@@ -1,8 +1,13 @@
 /** What each server frame changes in the cache. */
 
-import { api, type ChatMessage, type MatchDetail, type ServerFrame } from "@amical/api-client";
+import {
+  api,
+  type ChatMessage,
+  type MatchDetail,
+  type PageChatMessage,
+  type ServerFrame,
+} from "@amical/api-client";
 
-import { clockOffsetMeasured } from "../serverClock";
 import { selectSession } from "../session";
 import type { AppThunk } from "../types";
 
@@ -19,35 +24,40 @@ export function storeMatch(match: MatchDetail): AppThunk {
   };
 }
 
+/** Inserts `message` by date, unless `page` has it or it belongs to an older page. */
+function insertMessage(page: PageChatMessage, message: ChatMessage): void {
+  if (page.items.some(({ id }) => id === message.id)) return;
+  const createdAt = Date.parse(message.createdAt);
+  const index = page.items.findIndex((item) => Date.parse(item.createdAt) <= createdAt);
+  if (index >= 0) page.items.splice(index, 0, message);
+  else if (page.nextCursor === null) page.items.push(message);
+}
+
 function storeMessage(message: ChatMessage): AppThunk {
   return (dispatch, getState) => {
     const isOwn = message.senderId === selectSession(getState())?.coachId;
     const coachId = isOwn ? message.recipientId : message.senderId;
-    const thread = api.endpoints.messagePages.select({ coachId })(getState());
-    if (thread.data?.pages[0]?.items.some(({ id }) => id === message.id)) return;
     dispatch(
-      api.util.updateQueryData("messagePages", { coachId }, ({ pages }) => {
-        pages[0]?.items.unshift(message);
+      api.util.updateQueryData("messagePages", { coachId }, ({ pages: [newestPage] }) => {
+        if (newestPage) insertMessage(newestPage, message);
       }),
     );
-    dispatch(api.util.invalidateTags(["messages"]));
-    // A response that is already on its way can lack the message, and will replace the pages.
-    if (thread.isLoading) dispatch(api.util.invalidateTags([{ type: "thread", id: coachId }]));
+    // A pending response can lack the message, and a failed request can have left no page for it.
+    const { isLoading, isError } = api.endpoints.messagePages.select({ coachId })(getState());
+    if (isLoading || isError) dispatch(api.util.invalidateTags([{ type: "thread", id: coachId }]));
   };
 }
 
 export function applyFrame(frame: ServerFrame): AppThunk {
   return (dispatch) => {
     switch (frame.type) {
-      case "pong":
-        dispatch(clockOffsetMeasured(Date.parse(frame.serverTime) - Date.now()));
-        break;
       case "command.accepted":
         if (frame.message) dispatch(storeMessage(frame.message));
         if (frame.match) dispatch(storeMatch(frame.match));
         break;
       case "message.new":
         dispatch(storeMessage(frame.message));
+        dispatch(api.util.invalidateTags(["messages"]));
         break;
       case "match.updated":
       case "result.requested":

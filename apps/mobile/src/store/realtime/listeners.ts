@@ -23,4 +23,10 @@ export function addRealtimeListeners(startListening: StartListening): void {
     matcher: isAnyOf(api.internalActions.onOnline, api.internalActions.onFocus),
     effect: (_action, { extra }) => extra.realtime.checkConnection(),
   });
+
+  // A socket whose network is gone reports no close until the next heartbeat times out.
+  startListening({
+    actionCreator: api.internalActions.onOffline,
+    effect: (_action, { extra }) => extra.realtime.scheduleReconnection(),
+  });
 }
