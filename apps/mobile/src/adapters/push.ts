@@ -4,11 +4,20 @@ import { Linking } from "react-native";
 import type { PushAdapter, PushPermission } from "./types";
 
 function convertPermission({
-  granted,
   status,
+  canAskAgain,
 }: Notifications.NotificationPermissionsStatus): PushPermission {
-  if (granted) return "granted";
-  return status === Notifications.PermissionStatus.UNDETERMINED ? "undetermined" : "denied";
+  if (status === Notifications.PermissionStatus.GRANTED) return "granted";
+  // Android 13 and later have the status "denied" before the first request too.
+  return canAskAgain ? "undetermined" : "denied";
+}
+
+/** Android needs a channel before its permission dialog and its token. iOS ignores the call. */
+async function createChannel(): Promise<void> {
+  await Notifications.setNotificationChannelAsync("default", {
+    name: "Amical",
+    importance: Notifications.AndroidImportance.HIGH,
+  });
 }
 
 export const push: PushAdapter = {
@@ -17,16 +26,13 @@ export const push: PushAdapter = {
   },
 
   async requestPermission() {
-    // Android shows its permission dialog only once a channel exists.
-    await Notifications.setNotificationChannelAsync("default", {
-      name: "Amical",
-      importance: Notifications.AndroidImportance.HIGH,
-    });
+    await createChannel();
     return convertPermission(await Notifications.requestPermissionsAsync());
   },
 
   async getToken() {
     try {
+      await createChannel();
       return String((await Notifications.getDevicePushTokenAsync()).data);
     } catch {
       // Expo Go, and an Android build without Firebase, have no push service.

@@ -5,6 +5,7 @@ import { feedFiltersSlice } from "./feedFilters";
 import { networkSlice } from "./network";
 import { offlineQueueSlice } from "./offlineQueue/slice";
 import { preferencesSlice } from "./preferences";
+import { pushSlice } from "./push";
 import { connectionSlice } from "./realtime/connection";
 import { serverClockSlice } from "./serverClock";
 import { sessionSlice } from "./session";
@@ -16,6 +17,7 @@ export const rootReducer = combineSlices(
   networkSlice,
   offlineQueueSlice,
   preferencesSlice,
+  pushSlice,
   serverClockSlice,
   sessionSlice,
 );

@@ -1,3 +1,5 @@
+import { useCountUnreadMessagesQuery } from "@amical/api-client";
+
 export function useUnreadMessageCount(): number {
-  return 0;
+  return useCountUnreadMessagesQuery().data?.unreadCount ?? 0;
 }
