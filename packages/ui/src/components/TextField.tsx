@@ -14,6 +14,8 @@ export type TextFieldProps = Omit<TextInputProps, "style"> & {
   isLabelHidden?: boolean;
   hint?: string;
   error?: string;
+  /** Marks the field when its error is shown elsewhere. */
+  isInvalid?: boolean;
   icon?: LucideIcon;
   trailingButton?: ReactNode;
   ref?: Ref<TextInput>;
@@ -24,6 +26,7 @@ export function TextField({
   isLabelHidden,
   hint,
   error,
+  isInvalid = Boolean(error),
   icon,
   trailingButton,
   onFocus,
@@ -34,7 +37,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={isLabelHidden ? undefined : label} hint={hint} error={error}>
-      <FieldBox isFocused={isFocused} isInvalid={Boolean(error)}>
+      <FieldBox isFocused={isFocused} isInvalid={isInvalid}>
         {icon && <Icon icon={icon} size={18} />}
         <TextInput
           aria-label={label}
