@@ -13,7 +13,11 @@ const config: ExpoConfig = {
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
   locales: { en: "../../locales/en/native.json", fr: "../../locales/fr/native.json" },
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSPhotoLibraryAddUsageDescription: "Amical saves the image to your photos." },
+  },
   android: {
     package: APPLICATION_ID,
     // The cache holds players' names, which must not be copied to a cloud backup.

@@ -47,6 +47,11 @@ export function formatDateWithYear(date: string): string {
   return formatDate(date, "d MMM yyyy");
 }
 
+/** "janvier 2027" */
+export function formatMonthAndYear(date: string): string {
+  return formatDate(date, "MMMM yyyy");
+}
+
 /** Returns the local date of `instant` as `YYYY-MM-DD`. */
 export function formatIsoDate(instant: Date | number | string): string {
   return format(instant, "yyyy-MM-dd");
