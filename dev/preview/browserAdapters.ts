@@ -1,6 +1,7 @@
 import type { Adapters } from "@amical/mobile/src/adapters/types";
 
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
+import { BrowserGroundMap } from "./BrowserGroundMap";
 import { browserPush } from "./browserPush";
 
 const SESSION_KEY = "preview.session";
@@ -13,6 +14,7 @@ export const browserAdapters: Adapters = {
     clear: async () => localStorage.removeItem(SESSION_KEY),
   },
   DateTimePicker: BrowserDateTimePicker,
+  GroundMap: BrowserGroundMap,
   push: browserPush,
   share: {
     shareText: async (message) => alert(`Share text\n\n${message}`),

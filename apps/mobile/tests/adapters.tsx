@@ -9,6 +9,7 @@ export function createTestAdapters(overrides: Partial<Adapters> = {}): Adapters 
       clear: async () => void (storedValue = null),
     },
     DateTimePicker: ({ renderTrigger }) => renderTrigger(jest.fn()),
+    GroundMap: () => null,
     push: {
       getPermission: jest.fn(async (): Promise<PushPermission> => "granted"),
       requestPermission: jest.fn(async (): Promise<PushPermission> => "granted"),

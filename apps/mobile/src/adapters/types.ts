@@ -17,6 +17,13 @@ export type DateTimePickerProps = {
   renderTrigger: (openPicker: () => void) => ReactNode;
 };
 
+export type GroundMapProps = {
+  lat: number;
+  lng: number;
+  /** Called when the map cannot be displayed. */
+  onError: () => void;
+};
+
 export type PushPermission = "undetermined" | "granted" | "denied";
 
 export type PushAdapter = {
@@ -44,6 +51,8 @@ export type CalendarAdapter = {
 export type Adapters = {
   tokenStorage: TokenStorage;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Fills its parent with a map that has a red dot. `null` in a build without a map API key. */
+  GroundMap: ComponentType<GroundMapProps> | null;
   push: PushAdapter;
   share: ShareAdapter;
   calendar: CalendarAdapter;
