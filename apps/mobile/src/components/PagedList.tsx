@@ -63,7 +63,7 @@ function ItemSeparator(): ReactNode {
   return <YStack height={12} />;
 }
 
-function NextPageFooter({ query }: { query: PagedQuery<unknown> }): ReactNode {
+export function NextPageFooter({ query }: { query: PagedQuery<unknown> }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   return (
