@@ -1,12 +1,11 @@
-import { TextButton, useColors, YStack } from "@amical/ui";
+import { YStack } from "@amical/ui";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { getLoadedItems, type PagedQuery } from "./query";
 import { QueryView } from "./QueryView";
+import { ShowMoreButton } from "./ShowMoreButton";
 import { usePullToRefresh } from "./usePullToRefresh";
 
 type PagedListProps<Item> = {
@@ -43,7 +42,7 @@ export function PagedList<Item>({
           {() => emptyState}
         </QueryView>
       }
-      ListFooterComponent={query.hasNextPage ? <NextPageFooter query={query} /> : null}
+      ListFooterComponent={<ShowMoreButton query={query} />}
       onEndReached={() => query.hasNextPage && query.fetchNextPage()}
       onEndReachedThreshold={1}
       // A new first row must appear, and not be inserted above the viewport.
@@ -61,18 +60,4 @@ export function PagedList<Item>({
 
 function ItemSeparator(): ReactNode {
   return <YStack height={12} />;
-}
-
-export function NextPageFooter({ query }: { query: PagedQuery<unknown> }): ReactNode {
-  const { t } = useTranslation();
-  const colors = useColors();
-  return (
-    <YStack minHeight={60} justifyContent="center">
-      {query.isFetchingNextPage ? (
-        <ActivityIndicator aria-label={t("common.loading")} color={colors.primary} />
-      ) : (
-        <TextButton label={t("common.showMore")} onPress={query.fetchNextPage} />
-      )}
-    </YStack>
-  );
 }
