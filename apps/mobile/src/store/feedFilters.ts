@@ -1,10 +1,21 @@
+import type { AnnouncementSort } from "@amical/api-client";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import { signedOut } from "./session";
 
-export type FeedFilters = { teamId: string | null };
+export const DATE_PRESETS = ["thisWeekend", "nextWeekend", "nextSevenDays"] as const;
 
-const initialState: FeedFilters = { teamId: null };
+export type DatePreset = (typeof DATE_PRESETS)[number];
+
+export type FeedFilters = {
+  sort: AnnouncementSort;
+  teamId: string | null;
+  /** Around the ground of `teamId`, and ignored without it. `null` is any distance. */
+  radiusKm: number | null;
+  datePreset: DatePreset | null;
+};
+
+const initialState: FeedFilters = { sort: "recent", teamId: null, radiusKm: 30, datePreset: null };
 
 /** The sort order and filters of Match mode, which the app remembers. */
 export const feedFiltersSlice = createSlice({
