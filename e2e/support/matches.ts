@@ -2,10 +2,21 @@ import type {
   ChallengeCreation,
   ChallengeDetail,
   MatchDetail,
+  MatchSummary,
+  MatchView,
+  PageMatchSummary,
   ScoreReportInput,
 } from "@amical/api-client";
 
-import { type Api, createCoach, createTeam, getParisSlot, MONTREUIL, VINCENNES } from "./api";
+import {
+  type Api,
+  type Coach,
+  createCoach,
+  createTeam,
+  getParisSlot,
+  MONTREUIL,
+  VINCENNES,
+} from "./api";
 
 export type Opponents = Awaited<ReturnType<typeof createOpponents>>;
 
@@ -56,4 +67,16 @@ export async function createConfirmedMatch(
   const match = await opponents.homeCoach.request<MatchDetail>("PUT", path, score);
   await api.request("POST", "/dev/clock", { offsetSeconds: 0 });
   return match;
+}
+
+/** Returns the detail of the first match in the `view` of `coach` that satisfies `predicate`. */
+export async function findMatch(
+  coach: Coach,
+  view: MatchView,
+  predicate: (match: MatchSummary) => boolean,
+) {
+  const { items } = await coach.request<PageMatchSummary>("GET", `/matches?view=${view}&limit=50`);
+  const match = items.find(predicate);
+  if (!match) throw new Error(`No match in view=${view} satisfies ${predicate}`);
+  return coach.request<MatchDetail>("GET", `/matches/${match.id}`);
 }

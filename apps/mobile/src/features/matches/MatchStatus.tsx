@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { isVenueInOtherTimeZone, SECOND_MS } from "../../lib/dates";
 import { useServerNow } from "../../store/hooks";
 import { formatCountdown, formatKickoffDay } from "./kickoffLabels";
+import { getDisplayedScore } from "./matchScores";
 import { ScoreFigure } from "./Scoreboard";
 
 const STATE_TONES = {
@@ -22,14 +23,10 @@ export function MatchStatus({ match }: { match: MatchSummary }): ReactNode {
   const { t } = useTranslation();
   const now = useServerNow(5 * SECOND_MS);
   const { state } = match;
-  const hasScore = state !== "scheduled" && state !== "cancelled";
+  const score = getDisplayedScore(match);
   return (
     <>
-      {hasScore ? (
-        <ScoreFigure score={match.opponentReport ?? match.ownReport ?? match} />
-      ) : (
-        <KickoffTime match={match} now={now} />
-      )}
+      {score ? <ScoreFigure score={score} /> : <KickoffTime match={match} now={now} />}
       {state === "scheduled" ? (
         <Badge tone="onDark" label={formatCountdown(match, now)} />
       ) : (

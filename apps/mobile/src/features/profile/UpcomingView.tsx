@@ -1,17 +1,29 @@
-import { useMatchPagesInfiniteQuery } from "@amical/api-client";
+import { api, useMatchPagesInfiniteQuery } from "@amical/api-client";
 import { ScreenScroll } from "@amical/ui";
 import type { ReactNode } from "react";
 
-import { getLoadedItems } from "../../components/query";
-import { MatchCard } from "../matches/MatchCard";
+import { usePullToRefresh } from "../../components/usePullToRefresh";
+import { useAppDispatch } from "../../store/hooks";
+import { NoUpcomingMatchState } from "../matches/upcoming/NoUpcomingMatchState";
+import { LatestResultSection, UnconfirmedResultSection } from "../matches/upcoming/resultSections";
+import { UpcomingMatchSections } from "../matches/upcoming/UpcomingMatchSections";
+import { PushPermissionBanner } from "../notifications/PushPermissionBanner";
 
-export function UpcomingView(_props: { onShowHistory: () => void }): ReactNode {
-  const query = useMatchPagesInfiniteQuery({ view: "upcoming" });
+export function UpcomingView({ onShowHistory }: { onShowHistory: () => void }): ReactNode {
+  const dispatch = useAppDispatch();
+  const matchesQuery = useMatchPagesInfiniteQuery({ view: "upcoming" });
+  const hasNoMatch = matchesQuery.currentData?.pages[0]?.items.length === 0;
+  const refreshControl = usePullToRefresh(() => {
+    dispatch(api.util.invalidateTags(["announcements", "challenges", "matchLists"]));
+    return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+  });
   return (
-    <ScreenScroll>
-      {getLoadedItems(query).map((match) => (
-        <MatchCard key={match.id} match={match} />
-      ))}
+    <ScreenScroll refreshControl={refreshControl}>
+      <PushPermissionBanner />
+      <UnconfirmedResultSection />
+      <UpcomingMatchSections query={matchesQuery} />
+      {hasNoMatch && <NoUpcomingMatchState />}
+      <LatestResultSection onShowHistory={onShowHistory} />
     </ScreenScroll>
   );
 }

@@ -1,1 +1,1 @@
-export { MatchScreen as default } from "../../../../features/matches/MatchScreen";
+export { MatchScreen as default } from "../../../../features/matches/detail/MatchScreen";
