@@ -2,6 +2,7 @@ import { useListOwnTeamsQuery } from "@amical/api-client";
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
+import { RejectedGoalsNotice } from "../../features/matches/live/RejectedGoalsNotice";
 import { PushManager } from "../../features/notifications/PushManager";
 import { useLanguageSync } from "../../features/profile/useLanguageSync";
 
@@ -15,6 +16,7 @@ export default function SignedInLayout(): ReactNode {
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />
+      <RejectedGoalsNotice />
       <PushManager />
     </>
   );

@@ -5,7 +5,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { GoalList } from "./live/GoalList";
-import { computeScore, formatScore } from "./live/goals";
+import { computeScore } from "./live/goals";
+import { formatScore } from "./matchLabels";
 
 /** The goals of a finished match. It renders nothing for a goalless draw. */
 export function GoalTimeline({ match }: { match: MatchDetail }): ReactNode {

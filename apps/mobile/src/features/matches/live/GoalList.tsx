@@ -5,7 +5,9 @@ import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { joinDetails } from "../../../lib/text";
-import { computeScore, type DisplayedGoal, formatMinute, formatScore, formatScorer } from "./goals";
+import { formatScore } from "../matchLabels";
+import { formatMinute } from "./clock";
+import { computeScore, type DisplayedGoal, formatGoal, formatScorer } from "./goals";
 
 type GoalListProps = {
   match: MatchDetail;
@@ -26,9 +28,7 @@ export function GoalList({
   const rows = goals.map((goal, index) => {
     const score = formatScore(computeScore(goals.slice(0, index + 1)));
     const label = joinDetails(
-      formatMinute(goal.minute),
-      match[`${goal.side}Team`].club,
-      formatScorer(goal),
+      formatGoal(goal, match),
       score,
       goal.isPending && t("live.timeline.pending"),
     );

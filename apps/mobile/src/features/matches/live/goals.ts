@@ -2,6 +2,8 @@ import type { AddGoalCommand, MatchDetail, MatchGoal, ScoreReportInput } from "@
 
 import { i18n } from "../../../lib/i18n";
 import { joinDetails } from "../../../lib/text";
+import { formatMinute } from "./clock";
+import { formatSide } from "./sides";
 
 /** A goal that the server has stored, or one that is pending in the offline queue. */
 export type DisplayedGoal = Omit<MatchGoal, "id" | "matchId" | "teamId" | "playerId"> & {
@@ -47,10 +49,7 @@ export function formatPlayer(number: number, name: string | null): string {
   return joinDetails(i18n.t("live.scorer.number", { number }), name);
 }
 
-export function formatMinute(minute: number): string {
-  return `${minute}′`;
-}
-
-export function formatScore({ homeScore, awayScore }: ScoreReportInput): string {
-  return `${homeScore} – ${awayScore}`;
+/** "38′ · ES Montreuil · N° 7 · Inès" */
+export function formatGoal(goal: DisplayedGoal, match: MatchDetail): string {
+  return joinDetails(formatMinute(goal.minute), formatSide(match, goal.side), formatScorer(goal));
 }
