@@ -16,7 +16,8 @@ import { useLiveGoals } from "./useLiveGoals";
 
 /** Leads back to each of the coach's matches in progress. */
 export function LiveMatchBar(): ReactNode {
-  return getLoadedItems(useMatchPagesInfiniteQuery({ view: "upcoming" }))
+  const query = useMatchPagesInfiniteQuery({ view: "upcoming" });
+  return getLoadedItems(query)
     .filter(isInProgress)
     .map(({ id }) => <MatchLoader key={id} id={id} />);
 }
