@@ -39,19 +39,24 @@ export async function createOpponents(api: Api) {
   return { homeCoach, awayCoach, homeTeam, awayTeam };
 }
 
-/** Schedules a match through an accepted challenge. The default `slot` allows an immediate start. */
-export async function scheduleMatch(
-  { homeCoach, awayCoach, homeTeam, awayTeam }: Opponents,
+/** Sends a challenge from the home coach. The default `slot` allows an immediate start. */
+export function sendChallenge(
+  { homeCoach, homeTeam, awayTeam }: Opponents,
   slot = getParisSlot({ minutes: 15 }),
 ) {
-  const challenge = await homeCoach.request<ChallengeDetail>("POST", "/challenges", {
+  return homeCoach.request<ChallengeDetail>("POST", "/challenges", {
     fromTeamId: homeTeam.id,
     toTeamId: awayTeam.id,
     venue: "our_ground",
     ...MONTREUIL,
     ...slot,
   } satisfies ChallengeCreation);
-  return awayCoach.request<MatchDetail>("POST", `/challenges/${challenge.id}/accept`);
+}
+
+/** Schedules a match through an accepted challenge. */
+export async function scheduleMatch(opponents: Opponents, slot?: { date: string; time: string }) {
+  const { id } = await sendChallenge(opponents, slot);
+  return opponents.awayCoach.request<MatchDetail>("POST", `/challenges/${id}/accept`);
 }
 
 /** Schedules a match and confirms `score`, with the server's clock moved past kickoff meanwhile. */

@@ -4,6 +4,8 @@ import type { ReactNode } from "react";
 
 import { usePullToRefresh } from "../../components/usePullToRefresh";
 import { useAppDispatch } from "../../store/hooks";
+import { OwnAnnouncementSections } from "../announcements/OwnAnnouncementSections";
+import { ChallengeSections } from "../challenges/ChallengeSections";
 import { NoUpcomingMatchState } from "../matches/upcoming/NoUpcomingMatchState";
 import { LatestResultSection, UnconfirmedResultSection } from "../matches/upcoming/resultSections";
 import { UpcomingMatchSections } from "../matches/upcoming/UpcomingMatchSections";
@@ -20,8 +22,10 @@ export function UpcomingView({ onShowHistory }: { onShowHistory: () => void }): 
   return (
     <ScreenScroll refreshControl={refreshControl}>
       <PushPermissionBanner />
+      <ChallengeSections />
       <UnconfirmedResultSection />
       <UpcomingMatchSections query={matchesQuery} />
+      <OwnAnnouncementSections />
       {hasNoMatch && <NoUpcomingMatchState />}
       <LatestResultSection onShowHistory={onShowHistory} />
     </ScreenScroll>

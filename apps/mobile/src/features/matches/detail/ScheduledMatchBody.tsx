@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAdapters } from "../../../adapters/context";
+import { ShirtNumber } from "../../teams/ShirtNumber";
 import { MatchSection } from "../MatchSection";
 import { formatMatchDetails } from "./matchExports";
 import { MatchFacts } from "./MatchFacts";
@@ -52,6 +53,7 @@ function LeastUsedPlayerSection({ matchId }: { matchId: string }): ReactNode {
           <Row
             key={player.id}
             title={player.name}
+            leading={<ShirtNumber number={player.number} />}
             trailing={
               <Text variant="caption">
                 {t("matches.leastUsed.matchCount", { count: player.matchCount })}
