@@ -1,16 +1,20 @@
 import { useSignOutMutation } from "@amical/api-client";
-import { Row } from "@amical/ui";
+import { Row, useSheet } from "@amical/ui";
 import LogOut from "lucide-react-native/icons/log-out";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 
-import { useAppDispatch } from "../../store/hooks";
+import { ConfirmSheet } from "../../components/ConfirmSheet";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { selectQueuedCommands } from "../../store/offlineQueue/slice";
 import { signedOut } from "../../store/session";
 
 export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const sheet = useSheet();
+  const queuedCount = useAppSelector(selectQueuedCommands).length;
   const [revokeSession, { isLoading }] = useSignOutMutation();
 
   async function signOut(): Promise<void> {
@@ -20,13 +24,22 @@ export function SignOutRow(): ReactNode {
   }
 
   return (
-    <Row
-      icon={LogOut}
-      tone="neutral"
-      title={t("auth.signOut.title")}
-      trailing={isLoading && <ActivityIndicator />}
-      isDisabled={isLoading}
-      onPress={signOut}
-    />
+    <>
+      <Row
+        icon={LogOut}
+        tone="neutral"
+        title={t("auth.signOut.title")}
+        trailing={isLoading && <ActivityIndicator />}
+        isDisabled={isLoading}
+        onPress={queuedCount > 0 ? sheet.open : signOut}
+      />
+      <ConfirmSheet
+        sheet={sheet}
+        title={t("auth.signOut.unsent.title")}
+        message={t("auth.signOut.unsent.message", { count: queuedCount })}
+        confirmLabel={t("auth.signOut.unsent.confirm")}
+        onConfirmed={signOut}
+      />
+    </>
   );
 }

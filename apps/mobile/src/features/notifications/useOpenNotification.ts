@@ -1,7 +1,8 @@
-import { type InboxNotification, useMarkNotificationReadMutation } from "@amical/api-client";
+import { api, type InboxNotification, useMarkNotificationReadMutation } from "@amical/api-client";
 import { router } from "expo-router";
 
 import { isLinkablePath } from "../../lib/navigation";
+import { useAppDispatch } from "../../store/hooks";
 
 type NotificationLink = Pick<InboxNotification, "id" | "path" | "readAt">;
 
@@ -15,9 +16,12 @@ function openPath(path: string): void {
 
 /** Returns a function that marks a notification as read and opens its screen. */
 export function useOpenNotification(): (notification: NotificationLink) => void {
+  const dispatch = useAppDispatch();
   const [markNotificationRead] = useMarkNotificationReadMutation();
   return ({ id, path, readAt }) => {
     if (readAt === null) void markNotificationRead({ id });
+    // Match mode stays mounted, so opening it does not refetch it.
+    if (path === "/") dispatch(api.util.invalidateTags(["announcements"]));
     openPath(path);
   };
 }
