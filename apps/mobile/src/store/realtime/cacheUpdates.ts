@@ -55,6 +55,10 @@ export function applyFrame(frame: ServerFrame): AppThunk {
         if (frame.message) dispatch(storeMessage(frame.message));
         if (frame.match) dispatch(storeMatch(frame.match));
         break;
+      case "command.rejected":
+        // No event announces a block or a deleted account, which removes the conversation.
+        if (frame.code === "not_found") dispatch(api.util.invalidateTags(["messages"]));
+        break;
       case "message.new":
         dispatch(storeMessage(frame.message));
         dispatch(api.util.invalidateTags(["messages"]));
