@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tests.processes import ApiProcess
+from dev.processes import ApiProcess
 
 
 @pytest.fixture

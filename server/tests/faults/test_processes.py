@@ -11,7 +11,7 @@ from tests.factories.messages import (
     record_sent_messages,
 )
 from tests.factories.sockets import get_rejection
-from tests.processes import receive_frame, request_reply
+from tests.processes import connect_socket, receive_frame, request_reply
 
 
 def build_padded_ping(byte_count):
@@ -21,8 +21,8 @@ def build_padded_ping(byte_count):
 def test_event_reaches_socket_of_another_process(api, shared_process, temporary_process):
     karim, sophie = create_correspondents(api)
     with (
-        shared_process.connect_socket(karim) as sender_connection,
-        temporary_process.connect_socket(sophie) as recipient_connection,
+        connect_socket(shared_process, karim) as sender_connection,
+        connect_socket(temporary_process, sophie) as recipient_connection,
     ):
         reply = request_reply(sender_connection, build_message_command(sophie))
 
@@ -33,8 +33,8 @@ def test_processes_share_message_rate_limit(api, shared_process, temporary_proce
     karim, sophie = create_correspondents(api)
     record_sent_messages(karim, message_count=119)
     with (
-        shared_process.connect_socket(karim) as first_connection,
-        temporary_process.connect_socket(karim) as second_connection,
+        connect_socket(shared_process, karim) as first_connection,
+        connect_socket(temporary_process, karim) as second_connection,
     ):
         first_reply = request_reply(first_connection, build_message_command(sophie))
         second_reply = request_reply(second_connection, build_message_command(sophie))
@@ -45,7 +45,7 @@ def test_processes_share_message_rate_limit(api, shared_process, temporary_proce
 
 def test_sign_out_closes_socket_of_another_process(api, shared_process):
     coach = create_coach(api)
-    with shared_process.connect_socket(coach) as connection:
+    with connect_socket(shared_process, coach) as connection:
         coach.post("/auth/logout").raise_for_status()
 
         with pytest.raises(ConnectionClosedError, match="received 4401"):
@@ -53,14 +53,14 @@ def test_sign_out_closes_socket_of_another_process(api, shared_process):
 
 
 def test_frame_of_64_kib_is_answered(api, shared_process):
-    with shared_process.connect_socket(create_coach(api)) as connection:
+    with connect_socket(shared_process, create_coach(api)) as connection:
         connection.send(build_padded_ping(MAX_BODY_BYTES))
 
         assert "serverTime" in receive_frame(connection, "pong")
 
 
 def test_frame_over_64_kib_closes_socket_with_1009(api, shared_process):
-    with shared_process.connect_socket(create_coach(api)) as connection:
+    with connect_socket(shared_process, create_coach(api)) as connection:
         connection.send(build_padded_ping(MAX_BODY_BYTES + 1))
 
         with pytest.raises(ConnectionClosedError, match=f"received 1009.*{MAX_BODY_BYTES} bytes"):

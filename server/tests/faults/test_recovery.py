@@ -20,7 +20,7 @@ from tests.factories.messages import (
 )
 from tests.factories.sockets import build_command, send_command
 from tests.harness import ApiClient, get_error
-from tests.processes import receive_frame, request_reply
+from tests.processes import connect_socket, receive_frame, request_reply
 
 COMMAND_COUNT = 20
 ACKNOWLEDGED_COUNT = 5
@@ -92,13 +92,13 @@ def drop_database_connections(api, process, connection):
 def reconnect_socket(process, coach):
     """Retry once, since the handshake that detects the stale connection pool gets a 503."""
     try:
-        return process.connect_socket(coach)
+        return connect_socket(process, coach)
     except InvalidStatus:
-        return process.connect_socket(coach)
+        return connect_socket(process, coach)
 
 
 def test_commands_are_stored_once_after_process_kill(workload, shared_process, temporary_process):
-    with temporary_process.connect_socket(workload.sender) as connection:
+    with connect_socket(temporary_process, workload.sender) as connection:
         start_workload(connection, workload)
         temporary_process.kill()
 
@@ -109,7 +109,7 @@ def test_commands_are_stored_once_after_process_kill(workload, shared_process, t
 
 
 def test_commands_are_stored_once_after_database_disconnection(api, workload, shared_process):
-    with shared_process.connect_socket(workload.sender) as connection:
+    with connect_socket(shared_process, workload.sender) as connection:
         start_workload(connection, workload)
         drop_database_connections(api, shared_process, connection)
 
@@ -121,7 +121,7 @@ def test_commands_are_stored_once_after_database_disconnection(api, workload, sh
 
 def test_events_resume_after_database_disconnection(api, shared_process):
     karim, sophie = create_correspondents(api)
-    with shared_process.connect_socket(sophie) as connection:
+    with connect_socket(shared_process, sophie) as connection:
         drop_database_connections(api, shared_process, connection)
 
     with reconnect_socket(shared_process, sophie) as connection:

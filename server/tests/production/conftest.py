@@ -8,8 +8,8 @@ import pytest
 import trustme
 from pydantic import SecretStr
 
-from tests.processes import ApiProcess, build_environment
-from tests.production.servers import LoggedProcess, SmtpServer, find_free_port
+from dev.processes import ApiProcess, LoggedProcess, build_environment, find_free_port
+from tests.production.servers import SmtpServer
 
 
 @pytest.fixture
@@ -65,12 +65,11 @@ def api_process(api, environment, tmp_path, monkeypatch):
     monkeypatch.setattr(api.context.settings, "secret_key", SecretStr(environment["SECRET_KEY"]))
     api.clock.current_time = datetime.now(UTC)
     with ApiProcess(environment["DATABASE_URL"], tmp_path) as process:
-        process.wait_for_log("running on")
+        process.wait_for_startup()
         yield process
 
 
 @pytest.fixture
 def production_api(api_process):
-    base_url = f"http://127.0.0.1:{api_process.port}"
-    with httpx2.Client(base_url=base_url, timeout=30, trust_env=False) as client:
+    with httpx2.Client(base_url=api_process.base_url, timeout=30, trust_env=False) as client:
         yield client

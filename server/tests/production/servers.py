@@ -1,28 +1,11 @@
-"""The servers and production processes that these tests start on the loopback interface."""
+"""The SMTP server that these tests start on the loopback interface."""
 
 import email
 import email.policy
-import socket
-import subprocess
-import sys
-import time
-from pathlib import Path
 
 from aiosmtpd.controller import Controller
 
-AMICAL_COMMAND = str(Path(sys.executable).with_name("amical"))
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return server.getsockname()[1]
-
-
-def wait_until(condition, timeout_seconds=60):
-    deadline = time.monotonic() + timeout_seconds
-    while not condition():
-        assert time.monotonic() < deadline, f"condition still false after {timeout_seconds} s"
-        time.sleep(0.05)
+from dev.processes import find_free_port
 
 
 class SmtpServer:
@@ -57,25 +40,3 @@ class SmtpServer:
             email.message_from_bytes(envelope.content, policy=email.policy.default)
         )
         return "250 OK"
-
-
-class LoggedProcess:
-    """A child process whose output goes to `log_path`."""
-
-    def __init__(self, arguments, log_path):
-        self.log_path = log_path
-        with log_path.open("w") as log_file:
-            self.process = subprocess.Popen(
-                arguments, stdout=log_file, stderr=subprocess.STDOUT, cwd=log_path.parent
-            )
-
-    def read_log(self):
-        return self.log_path.read_text()
-
-    def wait_for_log(self, text):
-        wait_until(lambda: text in self.read_log() or self.process.poll() is not None)
-        assert text in self.read_log()
-
-    def kill(self):
-        self.process.kill()
-        self.process.wait()

@@ -9,7 +9,7 @@ from tests.factories.accounts import EMAIL, get_latest_token, register_coach, si
 from tests.factories.coaches import PASSWORD, CoachClient, create_coach
 from tests.factories.scenarios import SENT_TEXT
 from tests.factories.sockets import build_command
-from tests.processes import request_reply
+from tests.processes import connect_socket, request_reply
 
 
 def test_production_app_has_no_dev_route():
@@ -42,7 +42,7 @@ def test_log_holds_no_password_token_or_message_text(api, api_process, productio
     result = sign_in(production_api).json()
     coach = CoachClient(api, result["coach"]["id"], EMAIL, result["token"])
     command = build_command("message.send", recipientId=create_coach(api).id, text=SENT_TEXT)
-    with api_process.connect_socket(coach) as connection:
+    with connect_socket(api_process, coach) as connection:
         request_reply(connection, command)
         request_reply(connection, command | {"recipientId": "invalid"})
 

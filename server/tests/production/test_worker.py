@@ -7,9 +7,9 @@ from amical.core.pagination import EARLIEST_INSTANT
 from amical.core.rate_limits import RateLimitCounter
 from amical.outbox.models import OutboxJob
 from dev.databases import create_temporary_database, drop_database, prepare_database
+from dev.processes import AMICAL_COMMAND, wait_until
 from tests.factories.accounts import EMAIL, register_coach
 from tests.harness import ApiClient
-from tests.production.servers import AMICAL_COMMAND, wait_until
 
 pytestmark = pytest.mark.redis
 
