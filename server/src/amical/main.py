@@ -1,19 +1,29 @@
 """Production entry of the API: `amical serve`."""
 
+import gc
+
 import uvicorn
 from fastapi import FastAPI
 
 from amical.app import create_app
 from amical.core.logs import LOGGING_CONFIG
 from amical.core.schemas import MAX_BODY_BYTES
+from amical.places.index import load_place_index
 from amical.production import create_adapters, load_settings
 
+GARBAGE_COLLECTION_THRESHOLD = 20_000
 SHUTDOWN_TIMEOUT_SECONDS = 10
 
 
 def create_production_app() -> FastAPI:
     settings = load_settings()
-    return create_app(settings, create_adapters(settings))
+    app = create_app(settings, create_adapters(settings))
+    load_place_index()
+    # Modules and the place index live until exit. A collection that scans them blocks the event
+    # loop for 0.2 s, and at the default threshold of 700 the requests in progress trigger many.
+    gc.freeze()
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
+    return app
 
 
 def run_api(host: str, port: int, process_count: int) -> None:

@@ -71,7 +71,7 @@ class Database:
             },
         )
         transactional_engine = self.engine.execution_options(isolation_level="READ COMMITTED")
-        self.begin_read = async_sessionmaker(self.engine, expire_on_commit=False).begin
+        self.begin_read = async_sessionmaker(self.engine, autoflush=False)
         self.begin_transaction = async_sessionmaker(
             transactional_engine, expire_on_commit=False
         ).begin
