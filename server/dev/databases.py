@@ -7,10 +7,10 @@ from uuid import uuid4
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import NullPool, create_engine, text
+from sqlalchemy import NullPool, create_engine, event, text
 from sqlalchemy.exc import OperationalError
 
-from amical.core.database import CONNECT_TIMEOUT_SECONDS, parse_database_url
+from amical.core.database import CONNECT_TIMEOUT_SECONDS, Database, parse_database_url
 from dev.settings import DATABASE_URL
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
@@ -37,16 +37,42 @@ def drop_database(database_url: str) -> None:
     )
 
 
+def build_database_url(database_name: str) -> str:
+    """Return the URL of `database_name` on the server of `DATABASE_URL`."""
+    url = parse_database_url(DATABASE_URL).set(database=database_name)
+    return url.render_as_string(hide_password=False)
+
+
 @contextmanager
-def create_temporary_database() -> Iterator[str]:
-    """Yield the URL of a new, migrated database on the server of `DATABASE_URL`."""
-    url = parse_database_url(DATABASE_URL).set(database=f"amical_test_{uuid4().hex}")
-    database_url = url.render_as_string(hide_password=False)
+def create_temporary_database(template_name: str = "template1") -> Iterator[str]:
+    """Yield the URL of a new, migrated copy of the database `template_name`."""
+    database_url = build_database_url(f"amical_test_{uuid4().hex}")
     try:
+        _execute_statement(
+            database_url,
+            f"CREATE DATABASE {{name}} TEMPLATE {template_name}",
+            connect_to="postgres",
+        )
         prepare_database(database_url)
         yield database_url
     finally:
         drop_database(database_url)
+
+
+@contextmanager
+def record_statements(database: Database) -> Iterator[list[str]]:
+    """Yield a list that receives the SQL of each statement executed on `database`."""
+    statements: list[str] = []
+
+    def append_statement(statement: str, **_arguments: object) -> None:
+        statements.append(statement)
+
+    engine = database.engine.sync_engine
+    event.listen(engine, "before_cursor_execute", append_statement, named=True)
+    try:
+        yield statements
+    finally:
+        event.remove(engine, "before_cursor_execute", append_statement)
 
 
 def _execute_statement(database_url: str, statement: str, connect_to: str | None = None) -> None:

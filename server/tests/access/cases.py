@@ -4,6 +4,7 @@
 """
 
 import json
+import re
 from dataclasses import dataclass
 from string import Template
 
@@ -133,3 +134,10 @@ SOCKET_COMMANDS = {
 
 def substitute_ids(value, target_ids):
     return json.loads(Template(json.dumps(value)).substitute(target_ids))
+
+
+def request_route(client, route, target_ids):
+    case = PROTECTED_ROUTES[route]
+    path_id, body, query = substitute_ids([case.path_id, case.body, case.query], target_ids)
+    method, path = re.sub(r"\{\w+\}", path_id, route).split()
+    return client.request(method, path, json=body, params=query)

@@ -1,5 +1,4 @@
 import json
-import re
 from typing import get_args
 from uuid import UUID
 
@@ -9,20 +8,19 @@ from starlette.websockets import WebSocketDisconnect
 
 from amical.account.export import build_export
 from amical.realtime.client_frames import Command
-from tests.access.cases import PROTECTED_ROUTES, PUBLIC_ROUTES, SOCKET_COMMANDS, substitute_ids
+from tests.access.cases import (
+    PROTECTED_ROUTES,
+    PUBLIC_ROUTES,
+    SOCKET_COMMANDS,
+    request_route,
+    substitute_ids,
+)
 from tests.factories.coaches import create_coach
 from tests.factories.matches import AWAY_PLAYERS, HOME_PLAYERS
 from tests.factories.scenarios import PUSH_TOKEN, RECEIVED_TEXT, SENT_TEXT
 from tests.factories.sockets import build_command, send_command
 
 CASES = PROTECTED_ROUTES | SOCKET_COMMANDS
-
-
-def request_route(client, route, target_ids):
-    case = PROTECTED_ROUTES[route]
-    path_id, body, query = substitute_ids([case.path_id, case.body, case.query], target_ids)
-    method, path = re.sub(r"\{\w+\}", path_id, route).split()
-    return client.request(method, path, json=body, params=query)
 
 
 def run_as_unrelated_coach(api, case_name, target_ids):

@@ -5,7 +5,7 @@ import email.policy
 
 from aiosmtpd.controller import Controller
 
-from dev.processes import find_free_port
+from dev.processes import find_free_port, wait_until
 
 
 class SmtpServer:

@@ -1,10 +1,9 @@
 """Closing of announcements and interests. The caller holds the lock of the acting coach."""
 
-from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import ColumnElement, and_, false, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amical.announcements.models import (
@@ -16,40 +15,30 @@ from amical.announcements.models import (
 )
 from amical.announcements.notifications import notify_team_action
 from amical.announcements.scope import ItemScope
+from amical.core.columns import IdExpression
 from amical.events.service import EventType, publish_event
 from amical.notifications.models import NotificationKind
 
 
-async def list_open_announcements(
-    session: AsyncSession, scope: ItemScope, now: datetime
-) -> Sequence[Announcement]:
-    """Return the open announcements in `scope`. None is shared between two coaches."""
+def build_open_announcement_filter(scope: ItemScope[IdExpression]) -> ColumnElement[bool]:
+    """Match the open announcements in `scope`. None is shared between two coaches."""
     if scope.other_coach_id is not None:
-        return []
-    statement = (
-        select(Announcement)
-        .where(IS_OPEN_ANNOUNCEMENT, Announcement.coach_id == scope.coach_id)
-        .order_by(Announcement.kickoff, Announcement.id)
-    )
+        return false()
+    condition = IS_OPEN_ANNOUNCEMENT & (Announcement.coach_id == scope.coach_id)
     if scope.team_id is not None:
-        statement = statement.where(Announcement.team_id == scope.team_id)
-    return (await session.scalars(statement, {"now": now})).all()
+        condition &= Announcement.team_id == scope.team_id
+    return condition
 
 
-async def list_pending_interests(
-    session: AsyncSession, scope: ItemScope, now: datetime
-) -> Sequence[Interest]:
-    """Return the sent interests in `scope`, and between two coaches the received ones too."""
+def build_pending_interest_filter(scope: ItemScope[IdExpression]) -> ColumnElement[bool]:
+    """Match the sent interests in `scope`, and between two coaches the received ones too.
+
+    The statement joins `Interest` and `Announcement`.
+    """
     is_in_scope = scope.build_filter(Interest.team_id, Announcement.team_id)
     if scope.other_coach_id is not None:
         is_in_scope |= scope.build_filter(Announcement.team_id, Interest.team_id)
-    statement = (
-        select(Interest)
-        .join(Interest.announcement)
-        .where(Interest.status == InterestStatus.PENDING, IS_OPEN_ANNOUNCEMENT, is_in_scope)
-        .order_by(Announcement.kickoff, Interest.id)
-    )
-    return (await session.scalars(statement, {"now": now})).all()
+    return and_(Interest.status == InterestStatus.PENDING, IS_OPEN_ANNOUNCEMENT, is_in_scope)
 
 
 async def cancel_announcement(

@@ -1,6 +1,5 @@
 """The parts of every statement that selects `AnnouncementCard` rows."""
 
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
@@ -19,7 +18,7 @@ from sqlalchemy.orm import aliased
 
 from amical.announcements.models import Announcement, Interest, InterestStatus
 from amical.announcements.schemas import AnnouncementFields
-from amical.core.columns import bundle_schema_columns, list_schema_columns
+from amical.core.columns import list_schema_columns, nest_schema_columns, select_json
 from amical.places.distance import build_distance_expression
 from amical.teams.models import Team
 from amical.teams.schemas import TeamSummary
@@ -44,9 +43,7 @@ def build_distance_column(team: type[Team]) -> Label[float]:
     ).label("distance_km")
 
 
-def select_card_columns(
-    viewer_team: type[Team], distance_km: ColumnElement[float]
-) -> Select[*tuple[Any, ...]]:
+def select_card_columns(viewer_team: type[Team], distance_km: ColumnElement[float]) -> Select[str]:
     """Select the columns of a card. The caller joins `Announcement`, `Team` and `viewer_team`."""
     is_pending_interest = and_(
         Interest.announcement_id == Announcement.id, Interest.status == InterestStatus.PENDING
@@ -58,9 +55,9 @@ def select_card_columns(
         Team.category == viewer_team.category,
         Team.level == viewer_team.level,
     )
-    return select(
+    return select_json(
         *list_schema_columns(Announcement, AnnouncementFields),
-        bundle_schema_columns("team", Team, TeamSummary),
+        nest_schema_columns("team", Team, TeamSummary),
         distance_km,
         is_same_level.is_(True).label("is_same_level"),
         interest_count.label("interest_count"),

@@ -1,5 +1,6 @@
 """An announcement as its poster or another coach sees it."""
 
+import json
 from datetime import datetime
 from uuid import UUID
 
@@ -19,7 +20,7 @@ from amical.announcements.venues import get_match_venue
 from amical.coaches.models import Coach
 from amical.coaches.schemas import CoachSummary
 from amical.coaches.visibility import build_visible_coach_filter
-from amical.core.columns import bundle_schema_columns
+from amical.core.columns import nest_schema_columns
 from amical.core.errors import NotFoundError
 from amical.core.settings import Settings
 from amical.matches.models import MatchTeam
@@ -30,7 +31,7 @@ from amical.teams.models import Team
 SHARE_PATH = "/a/{id}"
 
 _IS_REQUESTED = Announcement.id == bindparam("announcement_id")
-_COACH = bundle_schema_columns("coach", Coach, CoachSummary)
+_COACH = nest_schema_columns("coach", Coach, CoachSummary)
 _RECENT_FORM = build_recent_form_column(Team.id).label("recent_form")
 _GROUND_DISTANCE = build_distance_column(Team)
 _MATCH_ID = (
@@ -98,6 +99,7 @@ async def get_announcement_detail(
     announcement: Announcement = row.Announcement
     detail = AnnouncementDetail.model_validate(
         {
+            **json.loads(row.item),
             **row._asdict(),
             "status": announcement.get_status(now),
             "share_url": settings.build_public_url(SHARE_PATH.format(id=announcement_id)),

@@ -21,6 +21,7 @@ from amical.announcements.models import IS_OPEN_ANNOUNCEMENT, Announcement
 from amical.announcements.schemas import AnnouncementCard
 from amical.coaches.models import Coach
 from amical.coaches.visibility import build_visible_coach_filter
+from amical.core.columns import fetch_items
 from amical.core.pagination import EARLIEST_INSTANT, LATEST_INSTANT, Page, PageRequest
 from amical.matches.schedule import MAX_DAYS_AHEAD
 from amical.places.distance import build_bounding_box_filter
@@ -49,7 +50,9 @@ async def list_feed(
     session: AsyncSession, viewer_id: UUID, query: FeedQuery, paging: PageRequest, now: datetime
 ) -> Page[AnnouncementCard]:
     is_recent_first = query.sort is AnnouncementSort.RECENT
-    result = await session.execute(
+    cards = await fetch_items(
+        session,
+        AnnouncementCard,
         _build_feed_statement(query.sort, query.team_id is not None, query.radius_km is not None),
         {
             **paging.build_parameters(LATEST_INSTANT if is_recent_first else EARLIEST_INSTANT),
@@ -64,8 +67,7 @@ async def list_feed(
         },
     )
     return paging.build_page(
-        [AnnouncementCard.model_validate(row) for row in result],
-        lambda card: (card.created_at if is_recent_first else card.kickoff, card.id),
+        cards, lambda card: (card.created_at if is_recent_first else card.kickoff, card.id)
     )
 
 

@@ -3,9 +3,9 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, tuple_
+from sqlalchemy import bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import Bundle, aliased
+from sqlalchemy.orm import aliased
 
 from amical.announcements.cards import SELECT_CARDS, VIEWER_ID
 from amical.announcements.models import IS_OPEN_ANNOUNCEMENT, Announcement, Interest, InterestStatus
@@ -17,7 +17,13 @@ from amical.announcements.schemas import (
 )
 from amical.coaches.models import Coach
 from amical.coaches.visibility import build_visible_coach_filter
-from amical.core.columns import bundle_schema_columns, list_schema_columns
+from amical.core.columns import (
+    build_json_object,
+    fetch_items,
+    list_schema_columns,
+    nest_schema_columns,
+    select_json,
+)
 from amical.core.pagination import EARLIEST_INSTANT, Page, PageRequest
 from amical.teams.models import Team
 from amical.teams.schemas import TeamSummary
@@ -36,14 +42,13 @@ _SELECT_OWN_ANNOUNCEMENTS = (
 )
 
 _SELECT_OWN_INTERESTS = (
-    select(
+    select_json(
         *list_schema_columns(Interest, InterestSummary),
-        bundle_schema_columns("team", Team, TeamSummary),
-        Bundle(
-            "announcement",
+        nest_schema_columns("team", Team, TeamSummary),
+        build_json_object(
             *list_schema_columns(Announcement, AnnouncementFields),
-            bundle_schema_columns("team", _POSTING_TEAM, TeamSummary),
-        ),
+            nest_schema_columns("team", _POSTING_TEAM, TeamSummary),
+        ).label("announcement"),
     )
     .join(Interest.team)
     .join(Interest.announcement)
@@ -65,8 +70,7 @@ async def list_own_announcements(
     session: AsyncSession, coach_id: UUID, paging: PageRequest, now: datetime
 ) -> Page[AnnouncementCard]:
     parameters = {"viewer_id": coach_id, "now": now, **paging.build_parameters(EARLIEST_INSTANT)}
-    result = await session.execute(_SELECT_OWN_ANNOUNCEMENTS, parameters)
-    cards = [AnnouncementCard.model_validate(row) for row in result]
+    cards = await fetch_items(session, AnnouncementCard, _SELECT_OWN_ANNOUNCEMENTS, parameters)
     return paging.build_page(cards, lambda card: (card.kickoff, card.id))
 
 
@@ -74,6 +78,5 @@ async def list_own_interests(
     session: AsyncSession, coach_id: UUID, paging: PageRequest, now: datetime
 ) -> Page[SentInterest]:
     parameters = {"viewer_id": coach_id, "now": now, **paging.build_parameters(EARLIEST_INSTANT)}
-    result = await session.execute(_SELECT_OWN_INTERESTS, parameters)
-    interests = [SentInterest.model_validate(row) for row in result]
+    interests = await fetch_items(session, SentInterest, _SELECT_OWN_INTERESTS, parameters)
     return paging.build_page(interests, lambda item: (item.announcement.kickoff, item.id))

@@ -1,19 +1,22 @@
 from dataclasses import dataclass
+from typing import Generic, TypeVar
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, any_, func, select
 
-from amical.coaches.visibility import CoachIdExpression
+from amical.core.columns import IdExpression
 from amical.teams.models import Team
+
+IdT_co = TypeVar("IdT_co", bound=IdExpression, covariant=True)
 
 
 @dataclass(frozen=True)
-class ItemScope:
+class ItemScope(Generic[IdT_co]):
     """The items of `coach_id`: all, those of `team_id`, or those shared with `other_coach_id`."""
 
-    coach_id: UUID
-    team_id: UUID | None = None
-    other_coach_id: UUID | None = None
+    coach_id: IdT_co
+    team_id: IdT_co | None = None
+    other_coach_id: IdT_co | None = None
 
     def build_filter(
         self, own_team_id: SQLColumnExpression[UUID], other_team_id: SQLColumnExpression[UUID]
@@ -28,7 +31,7 @@ class ItemScope:
 
 
 def build_ownership_filter(
-    team_id: SQLColumnExpression[UUID], coach_id: CoachIdExpression
+    team_id: SQLColumnExpression[UUID], coach_id: IdExpression
 ) -> ColumnElement[bool]:
     """Return the condition that `team_id` is a team of `coach_id`."""
     team_ids = select(Team.id).where(Team.coach_id == coach_id).scalar_subquery()

@@ -1,30 +1,23 @@
 """Closing of challenges. The caller holds the lock of the acting coach."""
 
-from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amical.announcements.notifications import notify_team_action
 from amical.announcements.scope import ItemScope
 from amical.challenges.models import IS_PENDING_CHALLENGE, Challenge, ChallengeStatus
+from amical.core.columns import IdExpression
 from amical.events.service import EventType, publish_event
 from amical.notifications.models import NotificationKind
 
 
-async def list_pending_challenges(
-    session: AsyncSession, scope: ItemScope, now: datetime
-) -> Sequence[Challenge]:
+def build_pending_challenge_filter(scope: ItemScope[IdExpression]) -> ColumnElement[bool]:
     is_sent = scope.build_filter(Challenge.from_team_id, Challenge.to_team_id)
     is_received = scope.build_filter(Challenge.to_team_id, Challenge.from_team_id)
-    statement = (
-        select(Challenge)
-        .where(IS_PENDING_CHALLENGE, is_sent | is_received)
-        .order_by(Challenge.kickoff, Challenge.id)
-    )
-    return (await session.scalars(statement, {"now": now})).all()
+    return IS_PENDING_CHALLENGE & (is_sent | is_received)
 
 
 async def close_challenge(

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amical.announcements.notifications import notify_team_action
@@ -23,14 +23,27 @@ from amical.notifications.models import NotificationKind
 from amical.teams.access import get_own_team, get_visible_team
 from amical.teams.models import Team
 
+_SELECT_WARNINGS = select(
+    build_warnings_column(
+        Team,
+        bindparam("opponent_category"),
+        bindparam("kickoff", type_=Challenge.kickoff.type),
+        bindparam("replaced_match_id"),
+    )
+).where(Team.id == bindparam("team_id"))
+
 
 async def preview_challenge(
     session: AsyncSession, coach_id: UUID, body: ChallengeInput, now: datetime
 ) -> ChallengePreview:
     from_team, to_team = await _get_paired_teams(session, coach_id, body)
-    kickoff = resolve_schedule(body, now).kickoff
-    warnings = build_warnings_column(Team, to_team.category, kickoff, body.replaced_match_id)
-    result = await session.execute(select(warnings).where(Team.id == from_team.id))
+    parameters = {
+        "team_id": from_team.id,
+        "opponent_category": to_team.category,
+        "kickoff": resolve_schedule(body, now).kickoff,
+        "replaced_match_id": body.replaced_match_id,
+    }
+    result = await session.execute(_SELECT_WARNINGS, parameters)
     return ChallengePreview(warnings=result.scalar_one())
 
 

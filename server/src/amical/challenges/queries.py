@@ -1,9 +1,10 @@
 """Challenges as one of their two coaches sees them."""
 
+import json
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, case, func, select, tuple_
+from sqlalchemy import bindparam, case, func, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -19,7 +20,7 @@ from amical.challenges.schemas import (
 from amical.coaches.models import Coach
 from amical.coaches.schemas import CoachSummary
 from amical.coaches.visibility import build_visible_coach_filter
-from amical.core.columns import bundle_schema_columns, list_schema_columns
+from amical.core.columns import fetch_items, list_schema_columns, nest_schema_columns, select_json
 from amical.core.errors import NotFoundError
 from amical.core.pagination import EARLIEST_INSTANT, Page, PageRequest
 from amical.matches.pairing import build_warnings_column
@@ -46,11 +47,11 @@ _WARNINGS = build_warnings_column(
 )
 
 _SELECT_CARDS = (
-    select(
+    select_json(
         *list_schema_columns(Challenge, ChallengeFields),
         _DIRECTION.label("direction"),
-        bundle_schema_columns("own_team", _OWN_TEAM, TeamSummary),
-        bundle_schema_columns("opponent_team", _OPPONENT_TEAM, TeamSummary),
+        nest_schema_columns("own_team", _OWN_TEAM, TeamSummary),
+        nest_schema_columns("opponent_team", _OPPONENT_TEAM, TeamSummary),
         _WARNINGS.label("warnings"),
     )
     .join_from(Challenge, _OWN_TEAM, _OWN_TEAM.id == _OWN_TEAM_ID)
@@ -76,7 +77,7 @@ _SELECT_PENDING_BY_DIRECTION = {
 
 _SELECT_DETAIL = _SELECT_CARDS.add_columns(
     Challenge,
-    bundle_schema_columns("opponent_coach", Coach, CoachSummary),
+    nest_schema_columns("opponent_coach", Coach, CoachSummary),
     build_recent_form_column(_OPPONENT_TEAM.id).label("opponent_recent_form"),
     build_distance_expression(
         _OWN_TEAM.ground_lat, _OWN_TEAM.ground_lng, Challenge.lat, Challenge.lng
@@ -93,8 +94,8 @@ async def list_challenges(
 ) -> Page[ChallengeCard]:
     """Return the pending challenges of `viewer_id`, soonest first."""
     parameters = {"viewer_id": viewer_id, "now": now, **paging.build_parameters(EARLIEST_INSTANT)}
-    result = await session.execute(_SELECT_PENDING_BY_DIRECTION[direction], parameters)
-    cards = [ChallengeCard.model_validate(row) for row in result]
+    statement = _SELECT_PENDING_BY_DIRECTION[direction]
+    cards = await fetch_items(session, ChallengeCard, statement, parameters)
     return paging.build_page(cards, lambda card: (card.kickoff, card.id))
 
 
@@ -108,6 +109,7 @@ async def get_challenge_detail(
     challenge: Challenge = row.Challenge
     return ChallengeDetail.model_validate(
         {
+            **json.loads(row.item),
             **row._asdict(),
             "status": challenge.get_status(now),
             "replaced_schedule": challenge.replaced_match,

@@ -71,9 +71,12 @@ class ChallengeDetail(ChallengeCard):
     replaced_schedule: Schedule | None
 
 
-class SuggestedOpponent(ResponseModel):
+class OpponentCandidate(ResponseModel):
     team: PublicTeam
     coach: CoachSummary
     distance_km: float
     recent_form: list[Outcome]
+
+
+class SuggestedOpponent(OpponentCandidate):
     reasons: list[SuggestionReason]

@@ -10,11 +10,11 @@ from amical.announcements.models import Announcement, AnnouncementStatus, Intere
 from amical.announcements.service import get_own_announcement
 from amical.challenges.models import Challenge, ChallengeStatus
 from amical.challenges.ranking import OpponentFit, compute_ranking_cost, list_reasons
-from amical.challenges.schemas import SuggestedOpponent
+from amical.challenges.schemas import OpponentCandidate, SuggestedOpponent
 from amical.coaches.models import Coach
 from amical.coaches.schemas import CoachSummary
 from amical.coaches.visibility import build_visible_coach_filter
-from amical.core.columns import bundle_schema_columns
+from amical.core.columns import fetch_items, nest_schema_columns, select_json
 from amical.core.pagination import Page
 from amical.matches.models import Match, MatchState, MatchTeam
 from amical.matches.recent_form import build_recent_form_column
@@ -63,9 +63,9 @@ _IS_CHALLENGED_THAT_DAY = exists().where(
 )
 
 _SELECT_CANDIDATES = (
-    select(
-        bundle_schema_columns("team", Team, PublicTeam),
-        bundle_schema_columns("coach", Coach, CoachSummary),
+    select_json(
+        nest_schema_columns("team", Team, PublicTeam),
+        nest_schema_columns("coach", Coach, CoachSummary),
         _NEAREST_TEAMS.c.distance_km,
         build_recent_form_column(Team.id).label("recent_form"),
     )
@@ -92,13 +92,13 @@ async def list_suggested_opponents(
     announcement = await get_own_announcement(session, coach_id, announcement_id)
     if announcement.get_status(now) is not AnnouncementStatus.OPEN:
         return Page(items=[])
-    result = await session.execute(_SELECT_CANDIDATES, _build_parameters(announcement))
-    candidates = [(_compute_fit(announcement, row.team, row.distance_km), row) for row in result]
-    candidates.sort(key=lambda candidate: compute_ranking_cost(candidate[0]))
+    parameters = _build_parameters(announcement)
+    candidates = await fetch_items(session, OpponentCandidate, _SELECT_CANDIDATES, parameters)
+    candidates.sort(key=lambda item: compute_ranking_cost(_compute_fit(announcement, item)))
     return Page(
         items=[
-            SuggestedOpponent(**row._asdict(), reasons=list_reasons(fit))
-            for fit, row in candidates[:SUGGESTION_COUNT]
+            SuggestedOpponent(**dict(item), reasons=list_reasons(_compute_fit(announcement, item)))
+            for item in candidates[:SUGGESTION_COUNT]
         ]
     )
 
@@ -121,9 +121,10 @@ def _build_parameters(announcement: Announcement) -> dict[str, object]:
     }
 
 
-def _compute_fit(announcement: Announcement, team: PublicTeam, distance_km: float) -> OpponentFit:
+def _compute_fit(announcement: Announcement, candidate: OpponentCandidate) -> OpponentFit:
+    team = candidate.team
     return OpponentFit(
-        distance_km=distance_km,
+        distance_km=candidate.distance_km,
         level_gap=_compute_level_gap(announcement.team.level, team.level),
         prefers_day=list(Weekday)[announcement.date.weekday()] in team.pref_days,
     )

@@ -5,7 +5,7 @@ import math
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import case, delete, update
+from sqlalchemy import bindparam, case, delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
@@ -23,6 +23,24 @@ class RateLimitCounter(Base):
     expires_at: Mapped[datetime]
 
 
+_WINDOW_END = bindparam("window_end", type_=RateLimitCounter.expires_at.type)
+_IS_EXPIRED = RateLimitCounter.expires_at <= bindparam("now")
+_COUNT_HIT = (
+    insert(RateLimitCounter)
+    .values(key=bindparam("key"), hit_count=1, expires_at=_WINDOW_END)
+    .on_conflict_do_update(
+        index_elements=[RateLimitCounter.key],
+        set_={
+            "hit_count": case((_IS_EXPIRED, 1), else_=RateLimitCounter.hit_count + 1),
+            "expires_at": case((_IS_EXPIRED, _WINDOW_END), else_=RateLimitCounter.expires_at),
+        },
+    )
+    .returning(RateLimitCounter.hit_count, RateLimitCounter.expires_at)
+    # By default, the ORM reads the parameters of an INSERT as the attributes of a row.
+    .execution_options(dml_strategy="raw")
+)
+
+
 @dataclass(frozen=True)
 class RateLimit:
     name: str
@@ -38,19 +56,8 @@ async def consume_rate_limit(
     session: AsyncSession, limit: RateLimit, subject: str, now: datetime
 ) -> None:
     """Count one hit for `subject`, or raise `RateLimitedError` past `limit.max_hits`."""
-    window_end = now + limit.window
-    is_expired = RateLimitCounter.expires_at <= now
     result = await session.execute(
-        insert(RateLimitCounter)
-        .values(key=limit.build_key(subject), hit_count=1, expires_at=window_end)
-        .on_conflict_do_update(
-            index_elements=[RateLimitCounter.key],
-            set_={
-                "hit_count": case((is_expired, 1), else_=RateLimitCounter.hit_count + 1),
-                "expires_at": case((is_expired, window_end), else_=RateLimitCounter.expires_at),
-            },
-        )
-        .returning(RateLimitCounter.hit_count, RateLimitCounter.expires_at)
+        _COUNT_HIT, {"key": limit.build_key(subject), "window_end": now + limit.window, "now": now}
     )
     hit_count, expires_at = result.one()
     if hit_count > limit.max_hits:

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amical.core.errors import InvalidFieldError, NotFoundError
@@ -15,13 +15,15 @@ from amical.matches.transitions import build_state_error, compute_minute, read_c
 from amical.matches.updates import publish_match_update
 from amical.teams.models import Player
 
+_SELECT_GOAL_ID = select(Goal.id).where(
+    Goal.match_id == bindparam("match_id"), Goal.client_id == bindparam("client_id")
+)
+
 
 async def add_goal(session: AsyncSession, coach_id: UUID, body: GoalInput, now: datetime) -> None:
     """Add a goal. A repeated `body.client_id` changes nothing, whatever the state of the match."""
     match = await lock_own_match(session, coach_id, body.match_id)
-    if await session.scalar(
-        select(exists().where(Goal.match_id == match.id, Goal.client_id == body.client_id))
-    ):
+    if await session.scalar(_SELECT_GOAL_ID, {"match_id": match.id, "client_id": body.client_id}):
         return
     if match.state not in IN_PROGRESS_STATES:
         raise build_state_error(match.state, f"add the goal with clientId {body.client_id}")

@@ -32,9 +32,9 @@ def check_pairing(team: Team, opponent: Team, field: str = "teamId") -> None:
 
 def build_warnings_column(
     team: type[Team],
-    opponent_category: Category | SQLColumnExpression[Category],
-    kickoff: datetime | SQLColumnExpression[datetime],
-    replaced_match_id: UUID | SQLColumnExpression[UUID | None] | None = None,
+    opponent_category: SQLColumnExpression[Category],
+    kickoff: SQLColumnExpression[datetime],
+    replaced_match_id: SQLColumnExpression[UUID | None],
 ) -> ColumnElement[Sequence[MatchWarning]]:
     """Select the warnings for the viewer's `team`: `Team` or an alias in the enclosing statement.
 

@@ -2,24 +2,27 @@
 
 from datetime import datetime, timedelta
 from functools import cache
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    ColumnElement,
     Executable,
     Interval,
-    Row,
     and_,
     bindparam,
+    case,
     or_,
-    select,
     tuple_,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import Bundle, aliased
+from sqlalchemy.orm import aliased, join
 
-from amical.core.columns import list_schema_columns
+from amical.core.columns import (
+    NamedColumn,
+    build_json_object,
+    fetch_items,
+    list_schema_columns,
+    select_json,
+)
 from amical.core.pagination import EARLIEST_INSTANT, LATEST_INSTANT, Page, PageRequest
 from amical.matches.models import (
     AWAITING_CONFIRMATION_STATES,
@@ -27,19 +30,38 @@ from amical.matches.models import (
     Match,
     MatchState,
     MatchTeam,
+    Outcome,
     Side,
 )
-from amical.matches.schemas import MatchSummary, MatchView, StoredMatch
+from amical.matches.schemas import (
+    MatchSummary,
+    MatchTeamSummary,
+    MatchView,
+    ScoreReport,
+    StoredMatch,
+)
 from amical.matches.transitions import START_LEAD_TIME, compute_minute, needs_score, read_clock
 
 OWN_TEAM = aliased(MatchTeam, name="own")
 OPPONENT_TEAM = aliased(MatchTeam, name="opponent")
+MATCH_WITH_TEAMS = join(OWN_TEAM, Match, Match.id == OWN_TEAM.match_id).join(
+    OPPONENT_TEAM, and_(OPPONENT_TEAM.match_id == Match.id, OPPONENT_TEAM.side != OWN_TEAM.side)
+)
 
 
-def _bundle_team(name: str, team: type[MatchTeam]) -> Bundle[Any]:
-    """Select the fields of `MatchTeamSummary` and `ScoreReport` as the row attribute `name`."""
-    return Bundle(
-        name,
+class MatchRow(StoredMatch):
+    """An item of `SELECT_SUMMARIES`."""
+
+    viewer_side: Side
+    outcome: Outcome | None
+    own_team: MatchTeamSummary
+    own_report: ScoreReport | None
+    opponent_team: MatchTeamSummary
+    opponent_report: ScoreReport | None
+
+
+def _list_team_columns(prefix: str, team: type[MatchTeam]) -> list[NamedColumn]:
+    summary = build_json_object(
         team.team_id.label("id"),
         team.coach_id,
         team.club,
@@ -47,24 +69,27 @@ def _bundle_team(name: str, team: type[MatchTeam]) -> Bundle[Any]:
         team.category,
         team.kit_color,
         team.team_id.is_(None).label("deleted"),
+    )
+    report = build_json_object(
         team.reported_home_score.label("home_score"),
         team.reported_away_score.label("away_score"),
         team.reported_at,
     )
+    return [
+        summary.label(f"{prefix}_team"),
+        case((team.reported_at.is_not(None), report)).label(f"{prefix}_report"),
+    ]
 
 
 SELECT_SUMMARIES = (
-    select(
+    select_json(
         *list_schema_columns(Match, StoredMatch),
         OWN_TEAM.side.label("viewer_side"),
         OWN_TEAM.outcome,
-        _bundle_team("own_team", OWN_TEAM),
-        _bundle_team("opponent_team", OPPONENT_TEAM),
+        *_list_team_columns("own", OWN_TEAM),
+        *_list_team_columns("opponent", OPPONENT_TEAM),
     )
-    .join_from(OWN_TEAM, Match, Match.id == OWN_TEAM.match_id)
-    .join(
-        OPPONENT_TEAM, and_(OPPONENT_TEAM.match_id == Match.id, OPPONENT_TEAM.side != OWN_TEAM.side)
-    )
+    .select_from(MATCH_WITH_TEAMS)
     .where(OWN_TEAM.coach_id == bindparam("coach_id"))
 )
 
@@ -111,7 +136,9 @@ async def list_matches(
 ) -> Page[MatchSummary]:
     """Return history with the latest kickoff first, and the other views with the earliest first."""
     first_kickoff = LATEST_INSTANT if view is MatchView.HISTORY else EARLIEST_INSTANT
-    rows = await session.execute(
+    rows = await fetch_items(
+        session,
+        MatchRow,
         _build_page_statement(view, team_id is not None, opponent_coach_id is not None),
         {
             "coach_id": coach_id,
@@ -125,30 +152,17 @@ async def list_matches(
     return paging.build_page(matches, lambda match: (match.kickoff, match.id))
 
 
-async def list_match_summaries(
-    session: AsyncSession, coach_id: UUID, now: datetime, *conditions: ColumnElement[bool]
-) -> list[MatchSummary]:
-    """Return all the matches of `coach_id` that meet `conditions`, earliest kickoff first."""
-    rows = await session.execute(
-        SELECT_SUMMARIES.where(*conditions).order_by(OWN_TEAM.kickoff), {"coach_id": coach_id}
-    )
-    return [build_match_summary(row, now) for row in rows]
-
-
-def build_match_summary(row: Row[*tuple[Any, ...]], now: datetime) -> MatchSummary:
-    """Convert a row of `SELECT_SUMMARIES`."""
+def build_match_summary(row: MatchRow, now: datetime) -> MatchSummary:
     own, opponent = row.own_team, row.opponent_team
     home, away = (own, opponent) if row.viewer_side is Side.HOME else (opponent, own)
     clock = read_clock(row)
     return MatchSummary.model_validate(
         {
-            **row._asdict(),
+            **vars(row),
             "home_team_id": home.id,
             "away_team_id": away.id,
             "home_team": home,
             "away_team": away,
-            "own_report": own if own.reported_at else None,
-            "opponent_report": opponent if opponent.reported_at else None,
             "needs_score": needs_score(clock, now),
             "minute": compute_minute(clock, now),
             "start_allowed_at": clock.kickoff - START_LEAD_TIME,

@@ -44,7 +44,7 @@ class MatchClock:
 
 
 def read_clock(source: object) -> MatchClock:
-    """Return the clock of `source`, a `Match` or a result row with its columns."""
+    """Return the clock of `source`, a `Match` or a `MatchRow`."""
     return MatchClock(*(getattr(source, field.name) for field in fields(MatchClock)))
 
 

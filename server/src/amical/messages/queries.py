@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from amical.coaches.models import Coach
 from amical.coaches.schemas import CoachSummary
 from amical.coaches.visibility import build_visible_coach_filter, get_visible_coach
-from amical.core.columns import bundle_schema_columns, list_schema_columns
+from amical.core.columns import fetch_items, list_schema_columns, nest_schema_columns, select_json
 from amical.core.errors import NotFoundError
 from amical.core.pagination import LATEST_INSTANT, Page, PageRequest
 from amical.messages.models import Conversation, Message
@@ -31,7 +31,7 @@ _COUNT_UNREAD_FROM_COACH = select(func.count()).where(
 _COUNT_UNREAD = _COUNT_UNREAD_FROM_COACH.where(_IS_VISIBLE_COACH)
 
 _HEADER_COLUMNS = (
-    bundle_schema_columns("coach", Coach, CoachSummary),
+    nest_schema_columns("coach", Coach, CoachSummary),
     select(Team.club)
     .where(Team.coach_id == Coach.id, ~Team.archived)
     .order_by(Team.created_at)
@@ -46,10 +46,10 @@ _OTHER_PARTICIPANT_ID = case(
     (_IS_VIEWER_FIRST, Conversation.second_coach_id), else_=Conversation.first_coach_id
 )
 _SELECT_CONVERSATIONS = (
-    select(
+    select_json(
         Conversation.id,
         array([Conversation.first_coach_id, Conversation.second_coach_id]).label("participant_ids"),
-        bundle_schema_columns("last_message", Message, ChatMessage),
+        nest_schema_columns("last_message", Message, ChatMessage),
         *_HEADER_COLUMNS,
     )
     .join_from(Conversation, Coach, Coach.id == _OTHER_PARTICIPANT_ID)
@@ -70,7 +70,7 @@ _SELECT_CONVERSATIONS = (
     .limit(bindparam("row_limit"))
 )
 
-_SELECT_MESSAGES = select(*list_schema_columns(Message, ChatMessage))
+_SELECT_MESSAGES = select_json(*list_schema_columns(Message, ChatMessage))
 _SELECT_MESSAGE_BY_ID = _SELECT_MESSAGES.where(Message.id == bindparam("message_id"))
 _SELECT_MESSAGE_BY_CLIENT_ID = _SELECT_MESSAGES.where(
     Message.sender_id == bindparam("sender_id"), Message.client_id == bindparam("client_id")
@@ -99,10 +99,10 @@ _SELECT_HISTORY = (
 async def list_conversations(
     session: AsyncSession, viewer_id: UUID, paging: PageRequest
 ) -> Page[ConversationSummary]:
-    rows = await session.execute(
-        _SELECT_CONVERSATIONS, {"viewer_id": viewer_id, **paging.build_parameters(LATEST_INSTANT)}
+    parameters = {"viewer_id": viewer_id, **paging.build_parameters(LATEST_INSTANT)}
+    conversations = await fetch_items(
+        session, ConversationSummary, _SELECT_CONVERSATIONS, parameters
     )
-    conversations = [ConversationSummary.model_validate(row) for row in rows]
     return paging.build_page(conversations, lambda item: (item.last_message.created_at, item.id))
 
 
@@ -127,10 +127,9 @@ async def list_messages(
     session: AsyncSession, viewer_id: UUID, other_coach_id: UUID, paging: PageRequest
 ) -> Page[ChatMessage]:
     parameters = {"viewer_id": viewer_id, "other_coach_id": other_coach_id}
-    rows = await session.execute(
-        _SELECT_HISTORY, parameters | paging.build_parameters(LATEST_INSTANT)
+    messages = await fetch_items(
+        session, ChatMessage, _SELECT_HISTORY, parameters | paging.build_parameters(LATEST_INSTANT)
     )
-    messages = [ChatMessage.model_validate(row) for row in rows]
     if not messages:
         # Distinguishes a hidden or deleted coach (404) from an empty thread.
         await get_visible_coach(session, viewer_id, other_coach_id)
@@ -138,17 +137,16 @@ async def list_messages(
 
 
 async def get_message(session: AsyncSession, message_id: UUID) -> ChatMessage:
-    row = (await session.execute(_SELECT_MESSAGE_BY_ID, {"message_id": message_id})).first()
-    if row is None:
+    item = await session.scalar(_SELECT_MESSAGE_BY_ID, {"message_id": message_id})
+    if item is None:
         raise NotFoundError(f"Message {message_id} not found")
-    return ChatMessage.model_validate(row)
+    return ChatMessage.model_validate_json(item)
 
 
 async def find_sent_message(
     session: AsyncSession, sender_id: UUID, client_id: UUID
 ) -> ChatMessage | None:
-    result = await session.execute(
+    item = await session.scalar(
         _SELECT_MESSAGE_BY_CLIENT_ID, {"sender_id": sender_id, "client_id": client_id}
     )
-    row = result.first()
-    return None if row is None else ChatMessage.model_validate(row)
+    return None if item is None else ChatMessage.model_validate_json(item)

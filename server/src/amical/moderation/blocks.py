@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select, tuple_
+from sqlalchemy import bindparam, delete, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -9,14 +9,14 @@ from amical.announcements.scope import ItemScope
 from amical.coaches.models import Block, Coach
 from amical.coaches.schemas import CoachSummary
 from amical.coaches.service import lock_coaches
-from amical.core.columns import list_schema_columns
+from amical.core.columns import fetch_items, list_schema_columns, select_json
 from amical.core.pagination import LATEST_INSTANT, Page, PageRequest
 from amical.moderation.access import check_other_coach
 from amical.moderation.open_items import cancel_open_items
 from amical.moderation.schemas import BlockedCoach
 
 _SELECT_BLOCKED_COACHES = (
-    select(*list_schema_columns(Coach, CoachSummary), Block.created_at.label("blocked_at"))
+    select_json(*list_schema_columns(Coach, CoachSummary), Block.created_at.label("blocked_at"))
     .join_from(Block, Coach, Coach.id == Block.blocked_id)
     .where(
         Block.blocker_id == bindparam("coach_id"),
@@ -49,8 +49,6 @@ async def unblock_coach(session: AsyncSession, coach_id: UUID, blocked_id: UUID)
 async def list_blocked_coaches(
     session: AsyncSession, coach_id: UUID, paging: PageRequest
 ) -> Page[BlockedCoach]:
-    rows = await session.execute(
-        _SELECT_BLOCKED_COACHES, {"coach_id": coach_id, **paging.build_parameters(LATEST_INSTANT)}
-    )
-    coaches = [BlockedCoach.model_validate(row) for row in rows]
+    parameters = {"coach_id": coach_id, **paging.build_parameters(LATEST_INSTANT)}
+    coaches = await fetch_items(session, BlockedCoach, _SELECT_BLOCKED_COACHES, parameters)
     return paging.build_page(coaches, lambda coach: (coach.blocked_at, coach.id))

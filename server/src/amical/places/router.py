@@ -2,10 +2,8 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import APIRouter, FastAPI
-from sqlalchemy import and_, bindparam, select
 
 from amical.auth.dependencies import CurrentCoachId
-from amical.coaches.models import Coach
 from amical.core.dependencies import Session
 from amical.core.pagination import Page
 from amical.core.schemas import SearchText
@@ -13,15 +11,7 @@ from amical.places import search
 from amical.places.distance import compute_distance_km
 from amical.places.index import load_place_index
 from amical.places.schemas import Place
-from amical.teams.models import Team
-
-_SELECT_REGION_AND_GROUND = (
-    select(Coach.region, Team.ground_lat, Team.ground_lng)
-    .outerjoin_from(Coach, Team, and_(Team.coach_id == Coach.id, ~Team.archived))
-    .where(Coach.id == bindparam("coach_id"))
-    .order_by(Team.created_at, Team.id)
-    .limit(1)
-)
+from amical.teams.location import locate_coach
 
 
 @asynccontextmanager
@@ -38,8 +28,7 @@ router = APIRouter(tags=["places"], lifespan=preload_place_index)
 async def search_places(
     query: SearchText, session: Session, coach_id: CurrentCoachId
 ) -> Page[Place]:
-    rows = await session.execute(_SELECT_REGION_AND_GROUND, {"coach_id": coach_id})
-    region, ground_lat, ground_lng = rows.one()
+    region, ground_lat, ground_lng = await locate_coach(session, coach_id)
     results = search.search_places(query, region)
     return Page(items=[_build_place(result, ground_lat, ground_lng) for result in results])
 

@@ -3,11 +3,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import bindparam, delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amical.coaches.service import lock_coach
-from amical.core.columns import list_schema_columns
+from amical.core.columns import fetch_items, list_schema_columns, select_json
 from amical.core.errors import NotFoundError
 from amical.core.pagination import Page
 from amical.search.errors import AlertLimitError
@@ -17,15 +17,15 @@ from amical.search.schemas import AlertCreation, SavedAlert
 MAX_ALERTS_PER_COACH = 30
 
 _SELECT_ALERTS = (
-    select(*list_schema_columns(SearchAlert, SavedAlert))
+    select_json(*list_schema_columns(SearchAlert, SavedAlert))
     .where(SearchAlert.coach_id == bindparam("coach_id"))
     .order_by(SearchAlert.created_at.desc(), SearchAlert.id)
 )
 
 
 async def list_alerts(session: AsyncSession, coach_id: UUID) -> Page[SavedAlert]:
-    rows = await session.execute(_SELECT_ALERTS, {"coach_id": coach_id})
-    return Page(items=[SavedAlert.model_validate(row) for row in rows])
+    alerts = await fetch_items(session, SavedAlert, _SELECT_ALERTS, {"coach_id": coach_id})
+    return Page(items=alerts)
 
 
 async def create_alert(

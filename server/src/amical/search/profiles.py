@@ -10,13 +10,13 @@ from amical.coaches.visibility import build_visible_coach_filter
 from amical.core.errors import NotFoundError
 from amical.matches.recent_form import build_confirmed_match_count_column
 from amical.search.schemas import CoachProfile, TeamProfile
-from amical.search.viewer import COACH_COLUMNS, TEAM_COLUMNS, VIEWER_ID, load_viewer_parameters
+from amical.search.viewer import COACH_COLUMN, TEAM_COLUMN, VIEWER_ID, load_viewer_parameters
 from amical.teams.models import Team
 
 _SELECT_PROFILE = (
     select(
-        COACH_COLUMNS,
-        TEAM_COLUMNS,
+        COACH_COLUMN,
+        TEAM_COLUMN,
         build_confirmed_match_count_column(bindparam("coach_id")).label("played_match_count"),
     )
     .outerjoin_from(Coach, Team, (Team.coach_id == Coach.id) & ~Team.archived)
@@ -33,7 +33,7 @@ async def get_coach_profile(
     if not rows:
         raise NotFoundError(f"Coach {coach_id} not found")
     return CoachProfile(
-        **rows[0].coach._asdict(),
+        **rows[0].coach,
         played_match_count=rows[0].played_match_count,
-        teams=[TeamProfile.model_validate(row.team) for row in rows if row.team.id],
+        teams=[TeamProfile.model_validate(row.team) for row in rows if row.team],
     )

@@ -10,11 +10,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from amical.coaches.models import Coach
 from amical.coaches.search_text import normalize_name
+from amical.core.columns import select_json
 from amical.core.pagination import Page, PageRequest
 from amical.search.models import SearchTarget
 from amical.search.ranking import CURSOR_ID, CURSOR_RANK, ROW_LIMIT, SearchVariant, build_candidates
 from amical.search.schemas import CoachSearchResult, SearchFilters, TeamSearchResult
-from amical.search.viewer import COACH_COLUMNS, TEAM_COLUMNS, load_viewer_parameters
+from amical.search.viewer import COACH_COLUMN, TEAM_COLUMN, load_viewer_parameters
 from amical.teams.models import Team
 
 _FIRST_PAGE_RANK = -1.0
@@ -63,11 +64,8 @@ async def _run_search(
         {**viewer, **filters, "query": query, **request.paging.build_parameters(_FIRST_PAGE_RANK)},
     )
     rows = result.all()
-    ranks = {row.id: row.rank for row in rows}
-    items = [
-        result_schema(id=row.id, coach=row.coach, team=row.team if row.team.id else None)
-        for row in rows
-    ]
+    items = [result_schema.model_validate_json(row.item) for row in rows]
+    ranks = {item.id: row.rank for item, row in zip(items, rows, strict=True)}
     return request.paging.build_page(items, lambda item: (ranks[item.id], item.id))
 
 
@@ -85,7 +83,8 @@ def _build_statement(variant: SearchVariant) -> Select[*tuple[Any, ...]]:
         .subquery()
     )
     return (
-        select(page.c.id, page.c.rank, COACH_COLUMNS, TEAM_COLUMNS)
+        select_json(page.c.id, COACH_COLUMN, TEAM_COLUMN)
+        .add_columns(page.c.rank)
         .join_from(page, Coach, Coach.id == page.c.coach_id)
         .outerjoin(Team, Team.id == page.c.team_id)
         .order_by(page.c.rank, page.c.id)

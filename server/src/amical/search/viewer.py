@@ -3,39 +3,31 @@
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Uuid, bindparam, select
+from sqlalchemy import Uuid, bindparam, case
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import Bundle
 
 from amical.coaches.models import Coach
 from amical.coaches.schemas import CoachSummary
-from amical.core.columns import bundle_schema_columns, list_schema_columns
+from amical.core.columns import build_json_object, list_schema_columns, nest_schema_columns
 from amical.matches.recent_form import build_recent_form_column
 from amical.places.communes import Commune, load_communes
 from amical.places.distance import build_distance_expression
 from amical.places.regions import Region
+from amical.teams.location import locate_coach
 from amical.teams.models import Team
 from amical.teams.schemas import PublicTeam
 
 VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 
-COACH_COLUMNS = bundle_schema_columns("coach", Coach, CoachSummary)
-TEAM_COLUMNS = Bundle[object](
-    "team",
+COACH_COLUMN = nest_schema_columns("coach", Coach, CoachSummary)
+_TEAM_PROFILE = build_json_object(
     *list_schema_columns(Team, PublicTeam),
     build_distance_expression(
         bindparam("viewer_lat"), bindparam("viewer_lng"), Team.ground_lat, Team.ground_lng
     ).label("distance_km"),
     build_recent_form_column(Team.id).label("recent_form"),
 )
-
-_SELECT_VIEWER = (
-    select(Coach.region, Team.ground_lat, Team.ground_lng)
-    .outerjoin_from(Coach, Team, (Team.coach_id == Coach.id) & ~Team.archived)
-    .where(Coach.id == VIEWER_ID)
-    .order_by(Team.id.is_distinct_from(bindparam("team_id")), Team.created_at, Team.id)
-    .limit(1)
-)
+TEAM_COLUMN = case((Team.id.is_not(None), _TEAM_PROFILE)).label("team")
 
 
 async def load_viewer_parameters(
@@ -46,8 +38,7 @@ async def load_viewer_parameters(
     Without a team, `viewer_lat` and `viewer_lng` are None, so that no distance is returned, and
     results are sorted from the largest commune of the viewer's region.
     """
-    result = await session.execute(_SELECT_VIEWER, {"viewer_id": viewer_id, "team_id": team_id})
-    region, lat, lng = result.one()
+    region, lat, lng = await locate_coach(session, viewer_id, team_id)
     commune = _find_largest_commune(region)
     return {
         "viewer_id": viewer_id,

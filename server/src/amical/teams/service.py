@@ -3,30 +3,45 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm import selectinload
 
 from amical.coaches.models import Coach
 from amical.coaches.service import lock_coach
+from amical.core.columns import fetch_items, list_schema_columns, nest_schema_columns, select_json
 from amical.core.pagination import Page
 from amical.places.locations import resolve_commune
 from amical.teams.access import get_own_team
 from amical.teams.errors import DuplicateNumberError, TeamLimitError
 from amical.teams.models import Player, Team, Weekday
-from amical.teams.schemas import OwnTeam, PlayerInput, TeamCreation, TeamInput
+from amical.teams.schemas import (
+    OwnPlayer,
+    OwnTeam,
+    PlayerInput,
+    PublicTeam,
+    TeamCreation,
+    TeamInput,
+)
 
 MAX_TEAMS_PER_COACH = 30
 
+_SELECT_PLAYERS = (
+    select(nest_schema_columns("player", Player, OwnPlayer))
+    .where(Player.team_id == Team.id)
+    .order_by(Player.number)
+)
 _SELECT_OWN_TEAMS = (
-    select(Team)
-    .options(joinedload(Team.players))
+    select_json(
+        *list_schema_columns(Team, PublicTeam),
+        func.array(_SELECT_PLAYERS.scalar_subquery()).label("players"),
+    )
     .where(Team.coach_id == bindparam("coach_id"), ~Team.archived)
     .order_by(Team.created_at, Team.id)
 )
 
 
 async def list_own_teams(session: AsyncSession, coach_id: UUID) -> Page[OwnTeam]:
-    teams = await session.scalars(_SELECT_OWN_TEAMS, {"coach_id": coach_id})
-    return Page(items=[OwnTeam.model_validate(team) for team in teams.unique()])
+    teams = await fetch_items(session, OwnTeam, _SELECT_OWN_TEAMS, {"coach_id": coach_id})
+    return Page(items=teams)
 
 
 async def create_team(
