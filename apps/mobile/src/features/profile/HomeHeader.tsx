@@ -36,16 +36,14 @@ export function HomeHeader({ modePath }: { modePath: ModePath }): ReactNode {
         />
       </YStack>
       <NotificationBell />
-      <Touchable
-        aria-label={t("profile.open")}
-        onPress={() => router.navigate("/profile")}
-        style={{ padding: 4 }}
-      >
-        {coach ? (
-          <Avatar person={coach} size={AVATAR_SIZE} />
-        ) : (
-          <SkeletonBlock width={AVATAR_SIZE} height={AVATAR_SIZE} borderRadius="$round" />
-        )}
+      <Touchable onPress={() => router.navigate("/profile")} style={{ padding: 4 }}>
+        <YStack role="img" aria-label={t("profile.open")}>
+          {coach ? (
+            <Avatar person={coach} size={AVATAR_SIZE} />
+          ) : (
+            <SkeletonBlock width={AVATAR_SIZE} height={AVATAR_SIZE} borderRadius="$round" />
+          )}
+        </YStack>
       </Touchable>
     </XStack>
   );

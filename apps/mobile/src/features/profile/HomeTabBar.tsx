@@ -1,4 +1,4 @@
-import { CountBadge, Icon, Text, Touchable, XStack, YStack } from "@amical/ui";
+import { CountBadge, Icon, Text, Touchable, XStack } from "@amical/ui";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { LucideIcon } from "lucide-react-native";
 import CircleUser from "lucide-react-native/icons/circle-user";
@@ -67,15 +67,13 @@ function Tab({ icon, label, unreadCount, isSelected, onPress }: TabProps): React
       onPress={onPress}
       style={{ flex: 1, alignItems: "center", gap: 3, paddingVertical: 8 }}
     >
-      <YStack>
-        <Icon icon={icon} size={23} color={color} />
-        <XStack position="absolute" top={-5} left={14} width={40}>
-          <CountBadge count={unreadCount} />
-        </XStack>
-      </YStack>
+      <Icon icon={icon} size={23} color={color} />
       <Text variant="badge" fontSize={11} color={`$${color}`} textAlign="center">
         {label}
       </Text>
+      <XStack position="absolute" top={3} left="50%" marginLeft={3}>
+        <CountBadge count={unreadCount} />
+      </XStack>
     </Touchable>
   );
 }
