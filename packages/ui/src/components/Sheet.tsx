@@ -94,7 +94,7 @@ export function Sheet({
           </YStack>
           {action}
         </XStack>
-        <ScrollView keyboardShouldPersistTaps="handled">
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
           <YStack gap="$3" paddingHorizontal="$4">
             {children}
           </YStack>
