@@ -57,6 +57,7 @@ export async function renderScreen(
       ),
     },
   );
+  await advanceTime(0);
   return { store, adapters, getPathname, getSearchParams };
 }
 
