@@ -15,3 +15,8 @@
 div:has(+ input[role="switch"]) {
   background-color: #ffffff !important;
 }
+
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
