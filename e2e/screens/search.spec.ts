@@ -65,7 +65,7 @@ defineScene(
     await captureScreen(page, "coach-profile-long-name");
 
     await pressButton(page, common.back);
-    await openProfile("OVERSEAS");
+    await openProfile("Karukera");
     await captureScreen(page, "coach-profile-overseas");
 
     await pressButton(page, common.back);

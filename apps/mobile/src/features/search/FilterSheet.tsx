@@ -1,8 +1,7 @@
 import { enumValues } from "@amical/api-client";
 import {
   Button,
-  Chip,
-  ChipRow,
+  ChipGroup,
   Field,
   type Option,
   SegmentedControl,
@@ -128,17 +127,12 @@ function FilterChips<Value>({
 }: FilterChipsProps<Value>): ReactNode {
   return (
     <Field label={label}>
-      <ChipRow role="radiogroup" aria-label={label}>
-        {options.map((option) => (
-          <Chip
-            key={option.label}
-            role="radio"
-            label={option.label}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value === value ? undefined : option.value)}
-          />
-        ))}
-      </ChipRow>
+      <ChipGroup
+        label={label}
+        options={options}
+        value={value}
+        onChange={(pressedValue) => onChange(pressedValue === value ? undefined : pressedValue)}
+      />
     </Field>
   );
 }
