@@ -80,11 +80,9 @@ function AlertList({ alerts, onDelete }: AlertListProps): ReactNode {
       <Text variant="secondary">{t("search.alerts.description")}</Text>
       <RowGroup>
         {alerts.map((alert) => (
-          <Row
+          <AlertRow
             key={alert.id}
-            icon={TARGET_ICONS[alert.target]}
-            title={t(`search.alerts.target.${alert.target}`)}
-            subtitle={formatAlertCriteria(alert)}
+            alert={alert}
             trailing={
               <IconButton
                 icon={Trash}
@@ -99,6 +97,18 @@ function AlertList({ alerts, onDelete }: AlertListProps): ReactNode {
   );
 }
 
+function AlertRow({ alert, trailing }: { alert: SavedAlert; trailing?: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row
+      icon={TARGET_ICONS[alert.target]}
+      title={t(`search.alerts.target.${alert.target}`)}
+      subtitle={formatAlertCriteria(alert)}
+      trailing={trailing}
+    />
+  );
+}
+
 type DeleteAlertSheetProps = { sheet: SheetController; alert: SavedAlert | undefined };
 
 function DeleteAlertSheet({ sheet, alert }: DeleteAlertSheetProps): ReactNode {
@@ -110,12 +120,13 @@ function DeleteAlertSheet({ sheet, alert }: DeleteAlertSheetProps): ReactNode {
     <ConfirmSheet
       sheet={sheet}
       title={t("search.alerts.delete.title")}
-      message={t("search.alerts.delete.message", { criteria: alert && formatAlertCriteria(alert) })}
+      message={t("search.alerts.delete.message")}
       confirmLabel={t("common.delete")}
       isDisabled={isOffline}
       onConfirm={alert && (() => deleteAlert({ id: alert.id }).unwrap())}
       onConfirmed={() => showToast(t("search.alerts.delete.done"))}
     >
+      <RowGroup>{alert && <AlertRow alert={alert} />}</RowGroup>
       <OfflineNotice />
     </ConfirmSheet>
   );
