@@ -1,13 +1,13 @@
 import type { TeamProfile } from "@amical/api-client";
-import { Card, Crest, PitchLines, Text, XStack, YStack } from "@amical/ui";
+import { Card, Crest, PitchLines, Row, Text, XStack, YStack } from "@amical/ui";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAdapters } from "../../adapters/context";
-import { formatDistance } from "../../lib/text";
+import { formatDistance, joinDetails } from "../../lib/text";
 import { useIsOffline } from "../../store/hooks";
+import { formatCommune, removeCommuneSuffix } from "../places/address";
 import { DirectionsButton } from "../places/DirectionsButton";
-import { PlaceRow } from "../places/PlaceRow";
 import { formatTeamName } from "../teams/teamLabels";
 
 export const MAP_HEIGHT = 168;
@@ -20,13 +20,12 @@ export function GroundCard({ team }: { team: TeamProfile }): ReactNode {
       {/* Reconnecting or selecting another team remounts a map that failed, which retries it. */}
       {isOffline ? <GroundHeading team={team} /> : <MapOrHeading key={team.id} team={team} />}
       <YStack paddingHorizontal={14}>
-        <PlaceRow
-          venue={{
-            place: team.groundAddress,
-            commune: team.groundCommune,
-            departmentCode: team.groundDepartmentCode,
-          }}
-          detail={formatDistance(team.distanceKm)}
+        <Row
+          title={removeCommuneSuffix(team.groundAddress, team.groundCommune)}
+          subtitle={joinDetails(
+            formatCommune(team.groundCommune, team.groundDepartmentCode),
+            formatDistance(team.distanceKm),
+          )}
           trailing={<DirectionsButton address={team.groundAddress} />}
         />
       </YStack>
