@@ -3,7 +3,7 @@
 // Headers are compared in lower case, without accents, spaces or punctuation.
 const SHIRT_HEADER =
   /^((n|no|num|numero)(de|du)?)?(maillot|dossard)$|^(shirt|jersey|squad)(no|number|#)?$/;
-const NUMBER_HEADER = /^(#|n|no|nr|num|numeros?|number)$/;
+const NUMBER_HEADER = /^(#|n|no|nr|num|numeros?|number)((du)?joueur)?$/;
 const FIRST_NAME_HEADER = /^(prenoms?(dujoueur)?|firstname|givenname)$/;
 const NAME_HEADER =
   /^(noms?(defamille|dujoueur|complet|(et)?prenom)?|prenom(et)?nom|joueu(r|se)s?|players?|(last|sur|family|full|player)?name)$/;
@@ -23,18 +23,23 @@ function normalizeCell(cell: string): string {
     .replace(/[^a-z\d#]/g, "");
 }
 
-/** Returns the indexes of the number and name columns, or `undefined` if `cells` is no header. */
+function hasOneValue(cells: string[]): boolean {
+  return cells.filter(Boolean).length === 1;
+}
+
+/** Returns the indexes of the number and name columns, or `undefined` if `cells` is not a header. */
 export function findHeaderColumns(cells: string[]): number[] | undefined {
+  if (hasOneValue(cells) || cells.some((cell) => NUMBER_CELL.test(cell))) return undefined;
   const headers = cells.map(normalizeCell);
   const findColumns = (patterns: RegExp[]): number[] =>
     patterns
       .map((pattern) => headers.findIndex((header) => pattern.test(header)))
       .filter((index) => index >= 0);
 
-  const [numberColumn] = findColumns([SHIRT_HEADER, NUMBER_HEADER]);
   const nameColumns = findColumns([FIRST_NAME_HEADER, NAME_HEADER]);
-  if (numberColumn === undefined || nameColumns.length === 0) return undefined;
-  return [numberColumn, ...nameColumns];
+  if (nameColumns.length === 0) return undefined;
+  // Without a number column, the rows have no number: another column could hold ages.
+  return [...findColumns([SHIRT_HEADER, NUMBER_HEADER]).slice(0, 1), ...nameColumns];
 }
 
 function isNameCell(cell: string): boolean {
@@ -48,7 +53,7 @@ function isNameCell(cell: string): boolean {
 
 /** Returns the cells that hold the player: those at `headerColumns`, or else by their content. */
 export function selectPlayerCells(cells: string[], headerColumns: number[] | undefined): string[] {
-  if (cells.filter(Boolean).length === 1) return cells;
+  if (hasOneValue(cells)) return cells;
   if (headerColumns) return headerColumns.map((index) => cells[index] ?? "");
   return [
     ...cells.filter((cell) => NUMBER_CELL.test(cell)),

@@ -4,8 +4,8 @@ import { countCodePoints } from "../../../lib/text";
 import { isShirtNumber } from "./shirtNumbers";
 
 const NUMBER_PREFIX = /(^|[^\p{L}])(?:n ?°|no\.?|num[ée]ro) ?(?=\d)/giu;
-/** "(gardien)", "(12 ans)" */
-const REMARK = /\(\d* ?\p{L}[^()]*\)/gu;
+/** "(gardien)", "12 ans" */
+const REMARK = /\(\p{L}[^()]*\)|\b\d+ ?ans\b/gu;
 /** A number, a date or a time; an initial; a word. Bullets, emoji and punctuation match none. */
 const TOKEN = /\d+(?:[.,/:h]\d+)*|\p{L}\.|\p{L}[\p{L}\p{M}\d]*(?:['’‐-]\p{L}+)*/gu;
 

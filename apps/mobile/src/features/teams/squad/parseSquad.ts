@@ -4,7 +4,7 @@ import { splitRows, type SquadRow } from "./rows";
 
 /** "Équipe 2" and "Total 14" would otherwise be read as players. */
 const TITLE =
-  /^[^\p{L}\d]*(convocation|effectif|[ée]quipe|joueurs|joueuses|liste|match|players|saison|season|squad|team|total)\b/iu;
+  /^[^\p{L}\d]*(convocation|effectif|[ée]quipe|joueurs|joueuses|liste|match|(n° ?|num[ée]ro )?(pr[ée])?nom|players|saison|season|squad|team|total)(?!\p{L})/iu;
 
 export type SquadLine = { text: string } & (PlayerResult | { kind: "heading" });
 
@@ -34,12 +34,15 @@ function markTakenNumbers(lines: SquadLine[], takenNumbers: number[]): SquadLine
 
 /** Reads a list pasted from a message or a spreadsheet. Every non-empty line has a result. */
 export function parseSquad(text: string, takenNumbers: number[]): SquadLine[] {
+  const rows = splitRows(text);
+  const firstHeaderIndex = rows.findIndex((row) => findHeaderColumns(row.cells));
   let headerColumns: number[] | undefined;
-  const lines = splitRows(text).flatMap((row): SquadLine[] => {
+  const lines = rows.flatMap((row, index): SquadLine[] => {
     const columns = findHeaderColumns(row.cells);
-    if (!columns) return parseRow(row, headerColumns);
-    headerColumns = columns;
-    return [{ text: row.text, kind: "heading" }];
+    headerColumns = columns ?? headerColumns;
+    const isTableTitle = index < firstHeaderIndex && parsePlayer(row.text).kind === "error";
+    if (columns || isTableTitle) return [{ text: row.text, kind: "heading" }];
+    return parseRow(row, headerColumns);
   });
   return markTakenNumbers(lines, takenNumbers);
 }
