@@ -4,11 +4,7 @@ import Trophy from "lucide-react-native/icons/trophy";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { RecentForm } from "../matches/RecentForm";
-
-type SeasonRecordCardProps = { season: TeamSeason; isCurrent: boolean };
-
-export function SeasonRecordCard({ season, isCurrent }: SeasonRecordCardProps): ReactNode {
+export function SeasonRecordCard({ season }: { season: TeamSeason }): ReactNode {
   const { t } = useTranslation();
   if (season.matchCount === 0) {
     return (
@@ -22,41 +18,27 @@ export function SeasonRecordCard({ season, isCurrent }: SeasonRecordCardProps): 
     );
   }
   return (
-    <YStack gap="$3">
-      <YStack gap="$3" padding="$4" overflow="hidden" borderRadius="$card" backgroundColor="$navy">
-        <PitchLines />
-        <Text variant="caption" color="$whiteSecondary" textAlign="center">
-          {t("statistics.season.playedCount", { count: season.matchCount })}
-        </Text>
-        <XStack>
-          {enumValues.Outcome.map((outcome) => (
-            <OutcomeTotal
-              key={outcome}
-              count={season[outcome]}
-              label={t(`statistics.season.${outcome}`, { count: season[outcome] })}
-            />
-          ))}
-        </XStack>
-        <BadgeRow justifyContent="center">
-          <Badge
-            tone="onDark"
-            label={t("statistics.season.goalsFor", { count: season.goalsFor })}
+    <YStack gap="$3" padding="$4" overflow="hidden" borderRadius="$card" backgroundColor="$navy">
+      <PitchLines />
+      <Text variant="caption" color="$whiteSecondary" textAlign="center">
+        {t("statistics.season.playedCount", { count: season.matchCount })}
+      </Text>
+      <XStack>
+        {enumValues.Outcome.map((outcome) => (
+          <OutcomeTotal
+            key={outcome}
+            count={season[outcome]}
+            label={t(`statistics.season.${outcome}`, { count: season[outcome] })}
           />
-          <Badge
-            tone="onDark"
-            label={t("statistics.season.goalsAgainst", { count: season.goalsAgainst })}
-          />
-        </BadgeRow>
-      </YStack>
-      {/* The server's recent form ends today, whichever season is requested. */}
-      {isCurrent && (
-        <RowGroup>
-          <Row
-            title={t("statistics.season.recentForm")}
-            trailing={<RecentForm outcomes={season.recentForm} maxCount={5} />}
-          />
-        </RowGroup>
-      )}
+        ))}
+      </XStack>
+      <BadgeRow justifyContent="center">
+        <Badge tone="onDark" label={t("statistics.season.goalsFor", { count: season.goalsFor })} />
+        <Badge
+          tone="onDark"
+          label={t("statistics.season.goalsAgainst", { count: season.goalsAgainst })}
+        />
+      </BadgeRow>
     </YStack>
   );
 }

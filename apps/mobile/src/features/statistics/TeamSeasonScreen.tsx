@@ -1,5 +1,6 @@
 import type { OwnTeam } from "@amical/api-client";
 import {
+  BadgeRow,
   Card,
   Screen,
   ScreenScroll,
@@ -26,10 +27,8 @@ import { TeamHeading } from "../teams/TeamHeading";
 import { formatTeamName, formatTeamProfile } from "../teams/teamLabels";
 import { TeamPreferences } from "../teams/TeamPreferences";
 import { useOwnTeams } from "../teams/useOwnTeams";
-import { PlayingTimeBars } from "./PlayingTimeBars";
-import { SeasonRecordCard } from "./SeasonRecordCard";
+import { SeasonStatistics } from "./SeasonStatistics";
 import { SeasonStepper } from "./SeasonStepper";
-import { TopScorers } from "./TopScorers";
 import { useSeasonSelection } from "./useSeasonSelection";
 
 export function TeamSeasonScreen(): ReactNode {
@@ -64,10 +63,7 @@ function TeamOverview({ team }: { team: OwnTeam }): ReactNode {
         </>
       }
     >
-      <ScreenHeader
-        title={t("statistics.team.title")}
-        trailing={<OfflineTag query={seasonQuery} />}
-      />
+      <ScreenHeader title={t("statistics.team.title")} />
       <ScreenScroll refreshControl={refreshControl}>
         <TeamHeading
           size="large"
@@ -77,17 +73,16 @@ function TeamOverview({ team }: { team: OwnTeam }): ReactNode {
         />
         <TeamBadges team={team} />
         <YStack gap="$1">
+          <BadgeRow>
+            <OfflineTag query={seasonQuery} />
+          </BadgeRow>
           <SeasonStepper {...selection} />
           <QueryView query={seasonQuery} skeleton={<SeasonSkeleton />}>
             {(season) => (
-              <YStack gap="$4">
-                <SeasonRecordCard
-                  season={season}
-                  isCurrent={season.startYear === selection.currentStartYear}
-                />
-                <TopScorers players={season.topScorers} />
-                <PlayingTimeBars season={season} />
-              </YStack>
+              <SeasonStatistics
+                season={season}
+                isCurrent={season.startYear === selection.currentStartYear}
+              />
             )}
           </QueryView>
         </YStack>

@@ -1,0 +1,33 @@
+import type { PageOwnTeam } from "@amical/api-client";
+import { screen } from "@testing-library/react-native";
+
+import { buildOwnTeam, OWN_TEAM_ID } from "../../../tests/factories/teams";
+import { pressButton, renderScreen, setNetworkConnected } from "../../../tests/render";
+import { buildPage, mockRoute } from "../../../tests/server";
+import { OwnTeamList } from "./OwnTeamList";
+
+it("leads a coach without a team to Add team", async () => {
+  const { getPathname } = await renderScreen(OwnTeamList);
+
+  await pressButton("Add team");
+
+  expect(getPathname()).toBe("/teams/new");
+});
+
+it("opens a team from its card", async () => {
+  mockRoute<PageOwnTeam>("get", "/me/teams", buildPage([buildOwnTeam()]));
+  const { getPathname } = await renderScreen(OwnTeamList);
+
+  await pressButton(/ES Montreuil/);
+
+  expect(getPathname()).toBe(`/teams/${OWN_TEAM_ID}`);
+});
+
+it("disables Add team while offline", async () => {
+  await renderScreen(OwnTeamList);
+  await screen.findByText("No team yet");
+
+  await setNetworkConnected(false);
+
+  expect(screen.getByRole("button", { name: "Add team" })).toBeDisabled();
+});
