@@ -62,7 +62,7 @@ export async function closeSocket(code = 1006) {
   await act(async () => FakeWebSocket.instances.at(-1)?.onclose?.({ code }));
 }
 
-function getLastClientId() {
+export function getLastClientId() {
   const command = FakeWebSocket.sentCommands.at(-1);
   if (!command) throw new Error("No command was sent");
   return command.clientId;
