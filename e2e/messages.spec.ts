@@ -20,7 +20,7 @@ test("acceptance 7: a message arrives in real time with a push, and shows no e-m
   await sendMessage(hugoPage, "Free on Saturday?");
 
   await openTab(alicePage, "Messages, 1 unread");
-  await pressButton(alicePage, /Hugo Lambert, 1 unread.*Free on Saturday/);
+  await pressButton(alicePage, /Hugo Lambert.*Free on Saturday.*1 unread/);
   await sendMessage(alicePage, "Yes, at ten");
   await expect(getText(hugoPage, "Yes, at ten")).toBeVisible();
   await expect
@@ -58,5 +58,5 @@ test("acceptance 12: with push denied, the profile has a banner and messages app
   await hugoPage.getByRole("img", { name: "Sent" }).waitFor();
   await alicePage.goto("/messages");
 
-  await expect(getButton(alicePage, /Hugo Lambert, 1 unread.*Yes, at ten/)).toBeVisible();
+  await expect(getButton(alicePage, /Hugo Lambert.*Yes, at ten.*1 unread/)).toBeVisible();
 });

@@ -34,11 +34,11 @@ test("the bell leads to a notification, which opens its screen and becomes read"
   const match = await scheduleMatch(opponents);
 
   await pressButton(page, /Notifications, \d+ unread/);
-  await pressButton(page, /^Unread · Match/);
+  await pressButton(page, /^Match.*Unread$/);
 
   await expect(page).toHaveURL(`/matches/${match.id}`);
   await pressButton(page, "Back");
-  await expect(getButton(page, /^Match/)).toBeVisible();
+  await expect(getButton(page, /^Match.*just now$/)).toBeVisible();
 });
 
 test("the grouped notification opens Match mode with the new announcement", async ({

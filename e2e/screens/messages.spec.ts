@@ -65,7 +65,7 @@ defineScene(
     await captureScreen(page, "thread-empty");
 
     await awayCoach.request("PUT", `/coaches/${homeCoach.id}/block`);
-    await getField(page, messages.composer).fill("Bonjour, un amical samedi matin ?");
+    await getField(page, messages.composer).fill("Bonjour, un amical samedi ?");
     await pressButton(page, messages.send);
     await getText(page, notifications.prompt.title).waitFor();
     await captureScreen(page, "push-prompt");

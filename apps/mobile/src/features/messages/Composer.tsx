@@ -101,5 +101,8 @@ const styles = StyleSheet.create({
     borderRadius: 22,
     fontFamily: fontFamilies.medium,
     fontSize: 15,
+    // The caret shows the focus.
+    outlineStyle: "solid",
+    outlineWidth: 0,
   },
 });

@@ -4,7 +4,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { i18n } from "../../lib/i18n";
-import { joinDetails } from "../../lib/text";
 import { useAppSelector } from "../../store/hooks";
 import { selectDraft } from "../../store/offlineQueue/slice";
 import type { ConversationRow } from "./conversationRows";
@@ -41,12 +40,8 @@ export function ConversationCard({ row, now }: { row: ConversationRow; now: numb
   const name = formatCorrespondentName(coach);
   const preview = formatPreview(row, draft.trim()).replace(/\s+/g, " ");
   const status = formatStatus(row, now);
-  const title = count > 0 ? t("common.labelWithUnreadCount", { label: name, count }) : name;
   return (
-    <Touchable
-      aria-label={joinDetails(title, conversation?.club, status, preview)}
-      onPress={() => router.navigate(`/conversations/${coachId}`)}
-    >
+    <Touchable onPress={() => router.navigate(`/conversations/${coachId}`)}>
       <Card flexDirection="row" alignItems="center" paddingVertical="$3">
         <CorrespondentAvatar coach={coach} />
         <YStack flex={1} gap="$0.5">
@@ -67,7 +62,11 @@ export function ConversationCard({ row, now }: { row: ConversationRow; now: numb
             <Text variant={count > 0 ? "label" : "secondary"} numberOfLines={1} flex={1}>
               {preview}
             </Text>
-            <CountBadge count={count} />
+            {count > 0 && (
+              <YStack role="img" aria-label={t("messages.unreadCount", { count })}>
+                <CountBadge count={count} />
+              </YStack>
+            )}
           </XStack>
         </YStack>
       </Card>

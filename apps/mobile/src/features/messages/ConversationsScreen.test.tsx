@@ -38,7 +38,7 @@ it("updates the unread count when a message arrives", async () => {
 
   await receiveFrame({ type: "message.new", message: buildReceivedMessage() });
 
-  expect(await screen.findByLabelText(/Sophie Martin, 2 unread/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText("2 unread")).toBeOnTheScreen();
 });
 
 it("shows a queued message as the last one", async () => {
@@ -46,7 +46,9 @@ it("shows a queued message as the last one", async () => {
 
   await act(async () => store.dispatch(commandQueued(buildMessageCommand({ text: "Hello" }))));
 
-  expect(screen.getByLabelText(/Sophie Martin.*Sending… · You: Hello/)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Sophie Martin" })).toHaveTextContent(
+    /Sending….*You: Hello/,
+  );
 });
 
 it("lists a rejected message that has no conversation", async () => {
@@ -56,7 +58,7 @@ it("lists a rejected message that has no conversation", async () => {
 
   await rejectLastCommand(404, "not_found");
 
-  expect(await screen.findByLabelText("Coach · Not sent · You: Hello")).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "Not sent" })).toHaveTextContent(/You: Hello/);
 });
 
 it("tags the cached list as offline", async () => {

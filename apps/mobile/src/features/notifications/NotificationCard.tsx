@@ -5,7 +5,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { formatAge } from "../../lib/dates";
-import { joinDetails } from "../../lib/text";
 import { NOTIFICATION_ICONS } from "./notificationIcons";
 
 type NotificationCardProps = { notification: InboxNotification; now: number; onPress: () => void };
@@ -18,10 +17,7 @@ export function NotificationCard({ notification, now, onPress }: NotificationCar
   // A newer server can send a `kind` that this release does not know.
   const icon = NOTIFICATION_ICONS[kind] ?? Bell;
   return (
-    <Touchable
-      aria-label={joinDetails(isUnread && t("notifications.unread"), title, body, age)}
-      onPress={onPress}
-    >
+    <Touchable onPress={onPress}>
       <Card flexDirection="row" alignItems="flex-start">
         <YStack
           padding={10}
@@ -43,6 +39,8 @@ export function NotificationCard({ notification, now, onPress }: NotificationCar
         </YStack>
         {isUnread && (
           <YStack
+            role="img"
+            aria-label={t("notifications.unread")}
             width={10}
             height={10}
             marginTop="$1"

@@ -28,7 +28,7 @@ it("reverts a switch that could not be saved", async () => {
   fireEvent(settingSwitch, "valueChange", false);
 
   await screen.findByText(/The server is not responding/);
-  expect(settingSwitch).toBeChecked();
+  await waitFor(() => expect(settingSwitch).toBeChecked());
 });
 
 it("says that the settings need a connection while offline", async () => {

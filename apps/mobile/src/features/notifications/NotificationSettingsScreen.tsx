@@ -1,9 +1,4 @@
-import {
-  api,
-  type OwnCoach,
-  useGetOwnCoachQuery,
-  useUpdateOwnCoachMutation,
-} from "@amical/api-client";
+import { api, useGetOwnCoachQuery, useUpdateOwnCoachMutation } from "@amical/api-client";
 import {
   Row,
   RowGroup,
@@ -23,6 +18,7 @@ import { QueryView } from "../../components/QueryView";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { getErrorMessage } from "../../lib/apiError";
 import { useAppDispatch, useIsOffline } from "../../store/hooks";
+import { useOwnCoach } from "../auth/useOwnCoach";
 import { PushPermissionBanner } from "./PushPermissionBanner";
 
 type SettingName = "notifyNewMatch" | "notifyNewCoach" | "notifyByMail";
@@ -35,21 +31,21 @@ export function NotificationSettingsScreen(): ReactNode {
       <ScreenHeader title={t("profile.settings.notifications")} />
       <ScreenScroll>
         <PushPermissionBanner />
-        <QueryView query={query}>{(coach) => <SettingSections coach={coach} />}</QueryView>
+        <QueryView query={query}>{() => <SettingSections />}</QueryView>
       </ScreenScroll>
     </Screen>
   );
 }
 
-function SettingSections({ coach }: { coach: OwnCoach }): ReactNode {
+function SettingSections(): ReactNode {
   const { t } = useTranslation();
   return (
     <>
       <OfflineNotice />
       <Section title={t("notifications.settings.discovery")}>
         <RowGroup>
-          <SettingRow name="notifyNewMatch" coach={coach} />
-          <SettingRow name="notifyNewCoach" coach={coach} />
+          <SettingRow name="notifyNewMatch" />
+          <SettingRow name="notifyNewCoach" />
           <Row
             title={t("profile.settings.alerts")}
             subtitle={t("notifications.settings.alerts")}
@@ -59,7 +55,7 @@ function SettingSections({ coach }: { coach: OwnCoach }): ReactNode {
       </Section>
       <Section title={t("notifications.settings.ownMatches")}>
         <RowGroup>
-          <SettingRow name="notifyByMail" coach={coach} />
+          <SettingRow name="notifyByMail" />
         </RowGroup>
         <Text variant="caption">{t("notifications.settings.alwaysOn")}</Text>
       </Section>
@@ -67,10 +63,11 @@ function SettingSections({ coach }: { coach: OwnCoach }): ReactNode {
   );
 }
 
-function SettingRow({ name, coach }: { name: SettingName; coach: OwnCoach }): ReactNode {
+function SettingRow({ name }: { name: SettingName }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  const coach = useOwnCoach();
   const isOffline = useIsOffline();
   const [updateOwnCoach, { isLoading }] = useUpdateOwnCoachMutation();
 
@@ -90,7 +87,7 @@ function SettingRow({ name, coach }: { name: SettingName; coach: OwnCoach }): Re
     <SwitchRow
       title={t(`notifications.settings.${name}.title`)}
       subtitle={t(`notifications.settings.${name}.description`)}
-      value={coach[name]}
+      value={coach?.[name] ?? false}
       isDisabled={isOffline || isLoading}
       onChange={saveSetting}
     />
