@@ -16,7 +16,7 @@ const test = base.extend<{ liveMatch: LiveMatch }>({
     const homePage = await openPhone({ coach: opponents.homeCoach, path });
     const awayPage = await openPhone({ coach: opponents.awayCoach });
     await pressButton(homePage, "Start the match");
-    await pressButton(awayPage, /^Live: /);
+    await getClock(awayPage).click();
     await provide({ ...opponents, path, homePage, awayPage });
   },
 });

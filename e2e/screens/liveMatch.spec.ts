@@ -34,7 +34,7 @@ function buildPrefixPattern(template: string) {
 }
 
 defineScene("live match and dispute", async ({ api, strings, openPhone, captureScreen }) => {
-  const { common, live, matches, result } = strings;
+  const { live, matches, result } = strings;
   const { homeCoach, awayCoach, path } = await arrangeMatch(api, AWAY_CLUB, "red");
   const page = await openPhone({ coach: homeCoach, path });
   const awayPage = await openPhone({ coach: awayCoach });
@@ -44,12 +44,12 @@ defineScene("live match and dispute", async ({ api, strings, openPhone, captureS
 
   await addGoal(page, HOME_CLUB, "Noah", strings);
   await captureScreen(awayPage, "live-bar");
-  await pressButton(awayPage, buildPrefixPattern(live.barLabel));
+  await awayPage.getByRole("timer").click();
   await addGoal(awayPage, HOME_CLUB, live.scorer.unknown, strings);
   await captureScreen(page, "live-same-goal");
 
-  await getButton(page, common.delete).first().click();
-  await getButton(page, common.delete).first().waitFor({ state: "detached" });
+  await getButton(page, live.deletion.duplicate).first().click();
+  await getButton(page, live.deletion.duplicate).first().waitFor({ state: "detached" });
   await setServerClockOffset(api, 37);
   await page.reload();
   await getText(page, "38′").waitFor();

@@ -58,7 +58,10 @@ type GoalButtonProps = { match: MatchDetail; side: Side; onPress: (side: Side) =
 
 function GoalButton({ match, side, onPress }: GoalButtonProps): ReactNode {
   const { t } = useTranslation();
-  const kit = kitColors[getDistinctKitColor(match, side)];
+  const kitColor = getDistinctKitColor(match, side);
+  const kit = kitColors[kitColor];
+  // Without an outline, these two look like a disabled button in one of the themes.
+  const hasOutline = kitColor === "white" || kitColor === "black";
   const sideLabel = formatSide(match, side);
   return (
     <Touchable
@@ -72,8 +75,8 @@ function GoalButton({ match, side, onPress }: GoalButtonProps): ReactNode {
         justifyContent="center"
         padding="$2"
         borderRadius={20}
-        borderWidth={1}
-        borderColor="$borderColor"
+        borderWidth={hasOutline ? 2 : 0}
+        borderColor="$color"
         style={{ backgroundColor: kit.fill }}
       >
         <Text variant="figure" fontSize={22} textAlign="center" style={{ color: kit.text }}>

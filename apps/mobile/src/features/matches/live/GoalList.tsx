@@ -1,20 +1,25 @@
 import type { MatchDetail } from "@amical/api-client";
 import { Badge, Ball, Card, Text, Touchable, XStack, YStack } from "@amical/ui";
 import Clock from "lucide-react-native/icons/clock";
-import { Fragment, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { joinDetails } from "../../../lib/text";
 import { formatScore } from "../matchLabels";
 import { formatMinute } from "./clock";
-import { computeScore, type DisplayedGoal, formatGoal, formatScorer } from "./goals";
+import { computeScore, type DisplayedGoal, formatScorer } from "./goals";
+import { formatSide } from "./sides";
+
+const SIDE_LAYOUTS = {
+  home: { flexDirection: "row", textAlign: "left" },
+  away: { flexDirection: "row-reverse", textAlign: "right" },
+} as const;
 
 type GoalListProps = {
   match: MatchDetail;
   /** In chronological order. */
   goals: DisplayedGoal[];
   onGoalPress?: (goal: DisplayedGoal) => void;
-  renderGoalFooter?: (goal: DisplayedGoal) => ReactNode;
+  renderGoalAction?: (goal: DisplayedGoal) => ReactNode;
 };
 
 /** Lists `goals` with the running score, latest first: home on the left and away on the right. */
@@ -22,30 +27,28 @@ export function GoalList({
   match,
   goals,
   onGoalPress,
-  renderGoalFooter,
+  renderGoalAction,
 }: GoalListProps): ReactNode {
-  const { t } = useTranslation();
   const rows = goals.map((goal, index) => {
     const score = formatScore(computeScore(goals.slice(0, index + 1)));
-    const label = joinDetails(
-      formatGoal(goal, match),
-      score,
-      goal.isPending && t("live.timeline.pending"),
-    );
-    const row = <GoalRow goal={goal} score={score} />;
+    const summary = <GoalSummary goal={goal} team={formatSide(match, goal.side)} score={score} />;
     return (
-      <Fragment key={goal.clientId}>
+      <XStack
+        key={goal.clientId}
+        flexDirection={SIDE_LAYOUTS[goal.side].flexDirection}
+        alignItems="center"
+      >
         {onGoalPress ? (
-          <Touchable aria-label={label} onPress={() => onGoalPress(goal)}>
-            {row}
+          <Touchable onPress={() => onGoalPress(goal)} style={{ flex: 1 }}>
+            {summary}
           </Touchable>
         ) : (
-          <YStack accessible role="group" aria-label={label}>
-            {row}
+          <YStack accessible flex={1}>
+            {summary}
           </YStack>
         )}
-        {renderGoalFooter?.(goal)}
-      </Fragment>
+        {renderGoalAction?.(goal)}
+      </XStack>
     );
   });
   return (
@@ -55,28 +58,27 @@ export function GoalList({
   );
 }
 
-function GoalRow({ goal, score }: { goal: DisplayedGoal; score: string }): ReactNode {
+type GoalSummaryProps = { goal: DisplayedGoal; team: string; score: string };
+
+function GoalSummary({ goal, team, score }: GoalSummaryProps): ReactNode {
   const { t } = useTranslation();
-  const isHome = goal.side === "home";
-  const textAlign = isHome ? "left" : "right";
+  const { flexDirection, textAlign } = SIDE_LAYOUTS[goal.side];
   return (
-    <XStack
-      flexDirection={isHome ? "row" : "row-reverse"}
-      alignItems="center"
-      gap="$2"
-      paddingVertical="$1.5"
-    >
+    <XStack flexDirection={flexDirection} alignItems="center" gap="$2" paddingVertical="$1.5">
       <Text variant="captionStrong" color="$colorSecondary" textAlign={textAlign} minWidth={28}>
         {formatMinute(goal.minute)}
       </Text>
-      <Ball size={20} color={goal.ownGoal ? "danger" : "color"} />
+      <YStack role="img" aria-label={team}>
+        <Ball size={20} color={goal.ownGoal ? "danger" : "color"} />
+      </YStack>
       <YStack flex={1}>
         <Text variant="label" textAlign={textAlign}>
           {formatScorer(goal)}
         </Text>
-        <Text variant="caption" textAlign={textAlign}>
-          {score}
-        </Text>
+        <XStack flexDirection={flexDirection} flexWrap="wrap" alignItems="center" columnGap="$2">
+          <Text variant="caption">{score}</Text>
+          {goal.possibleDuplicate && <Badge tone="warning" label={t("live.timeline.duplicate")} />}
+        </XStack>
       </YStack>
       {goal.isPending && <Badge tone="warning" icon={Clock} label={t("live.timeline.pending")} />}
     </XStack>

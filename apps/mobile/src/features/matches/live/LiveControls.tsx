@@ -52,7 +52,7 @@ function PauseButton({ match, isDisabled }: ClockButtonProps): ReactNode {
   const toggle = useAction(() =>
     dispatch(sendClockCommand(isPaused ? "match.resume" : "match.pause", match.id)).then(
       () => impactAsync(),
-      (error) => showToast(getErrorMessage(error), "danger"),
+      (error: unknown) => showToast(getErrorMessage(error), "danger"),
     ),
   );
   return (

@@ -19,7 +19,7 @@ async function renderBar(match: MatchDetail) {
 it("leads back to the live match", async () => {
   const { getPathname } = await renderBar(buildLiveMatch());
 
-  await pressButton("Live: ES Montreuil 0 – 0 FC Vincennes");
+  await pressButton(/FC Vincennes/);
 
   expect(getPathname()).toBe(`/matches/${MATCH_ID}/live`);
 });

@@ -31,11 +31,9 @@ function MatchLoader({ id }: { id: string }): ReactNode {
 function MatchLink({ match }: { match: MatchDetail }): ReactNode {
   const { t } = useTranslation();
   const score = formatScore(computeScore(useLiveGoals(match)));
-  const home = formatSide(match, "home");
-  const away = formatSide(match, "away");
   return (
     <Touchable
-      aria-label={t("live.barLabel", { home, score, away })}
+      accessibilityHint={t("live.barHint")}
       onPress={() => router.push(getMatchHref(match))}
     >
       <XStack
@@ -48,13 +46,13 @@ function MatchLink({ match }: { match: MatchDetail }): ReactNode {
       >
         <MatchClock match={match} />
         <Text variant="badge" color="$white" textAlign="right" numberOfLines={2} flex={1}>
-          {home}
+          {formatSide(match, "home")}
         </Text>
         <Text variant="heading" fontFamily="$extrabold" color="$white">
           {score}
         </Text>
         <Text variant="badge" color="$white" numberOfLines={2} flex={1}>
-          {away}
+          {formatSide(match, "away")}
         </Text>
         <Icon icon={ChevronRight} size={18} color="whiteSecondary" />
       </XStack>

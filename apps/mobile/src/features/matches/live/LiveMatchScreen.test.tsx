@@ -134,9 +134,7 @@ describe("goals", () => {
 
     await addHomeGoal();
 
-    expect(
-      screen.getByLabelText("11′ · ES Montreuil · #9 · Noah · 1 – 0 · Pending"),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: /#9 · Noah/ })).toHaveTextContent(/Pending/);
   });
 
   it("counts once a goal whose event arrives before its reply", async () => {
@@ -155,7 +153,7 @@ describe("goals", () => {
 
     await addHomeGoal();
 
-    expect(screen.getByLabelText("12′ · FC Vincennes · Unknown scorer · 1 – 1")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: /^12′/ })).toHaveTextContent(/1 – 1/);
   });
 });
 

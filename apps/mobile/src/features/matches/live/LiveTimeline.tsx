@@ -1,14 +1,14 @@
 import type { MatchDetail } from "@amical/api-client";
-import { Ball, Banner, Card, Section, Text, TextButton, useSheet, YStack } from "@amical/ui";
-import Copy from "lucide-react-native/icons/copy";
+import { Ball, Card, IconButton, Section, Text, TextButton, useSheet, useToast } from "@amical/ui";
+import Trash from "lucide-react-native/icons/trash";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "../../../components/ConfirmSheet";
-import { ErrorBanner } from "../../../components/ErrorBanner";
 import { OfflineNotice } from "../../../components/OnlineButton";
 import { useAction } from "../../../components/useAction";
+import { getErrorMessage } from "../../../lib/apiError";
 import { useAppDispatch, useIsOffline } from "../../../store/hooks";
 import { deleteGoal } from "./deleteGoal";
 import { GoalList } from "./GoalList";
@@ -48,8 +48,8 @@ export function LiveTimeline({ match, goals }: LiveTimelineProps): ReactNode {
             match={match}
             goals={goals}
             onGoalPress={requestDeletion}
-            renderGoalFooter={(goal) =>
-              goal.possibleDuplicate && <DuplicateWarning matchId={match.id} goal={goal} />
+            renderGoalAction={(goal) =>
+              goal.possibleDuplicate && <DeleteDuplicateButton matchId={match.id} goal={goal} />
             }
           />
           <Text variant="caption" textAlign="center">
@@ -76,23 +76,25 @@ export function LiveTimeline({ match, goals }: LiveTimelineProps): ReactNode {
   );
 }
 
-function DuplicateWarning({ matchId, goal }: { matchId: string; goal: DisplayedGoal }): ReactNode {
+type DeleteDuplicateButtonProps = { matchId: string; goal: DisplayedGoal };
+
+function DeleteDuplicateButton({ matchId, goal }: DeleteDuplicateButtonProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const deletion = useAction(() => dispatch(deleteGoal(matchId, goal.clientId)));
+  const showToast = useToast();
+  const deletion = useAction(() =>
+    dispatch(deleteGoal(matchId, goal.clientId)).catch((error: unknown) =>
+      showToast(getErrorMessage(error), "danger"),
+    ),
+  );
   return (
-    <YStack gap="$1" marginBottom="$1.5">
-      <Banner
-        tone="warning"
-        icon={Copy}
-        message={t("live.timeline.duplicate")}
-        action={{
-          label: t(deletion.isRunning ? "live.deletion.running" : "common.delete"),
-          onPress: deletion.run,
-        }}
-      />
-      <ErrorBanner error={deletion.error} />
-    </YStack>
+    <IconButton
+      icon={Trash}
+      label={t("live.deletion.duplicate")}
+      variant="outlined"
+      isDisabled={deletion.isRunning}
+      onPress={deletion.run}
+    />
   );
 }
 

@@ -55,7 +55,7 @@ describe("a stored goal", () => {
     await renderLiveMatch({ goals: [buildGoal({ id: GOAL_ID, possibleDuplicate: true })] });
     expect(screen.getByText("Same goal?")).toBeOnTheScreen();
 
-    await pressButton("Delete");
+    await pressButton("Delete this duplicate");
 
     expect(await screen.findByText("No goals yet")).toBeOnTheScreen();
   });

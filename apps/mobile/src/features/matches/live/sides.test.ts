@@ -5,8 +5,8 @@ const { homeTeam, awayTeam } = buildMatch();
 
 it.each([
   ["blue", "red", "red"],
-  ["blue", "blue", "white"],
-  ["white", "white", "black"],
+  ["blue", "blue", "yellow"],
+  ["white", "white", "navy"],
 ] as const)("against %s, shows an away kit in %s as %s", (homeColor, awayColor, expectedColor) => {
   const match = buildMatch({
     homeTeam: { ...homeTeam, kitColor: homeColor },

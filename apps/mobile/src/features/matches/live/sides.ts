@@ -1,4 +1,5 @@
 import type { KitColor, Side } from "@amical/api-client";
+import { brandColors, kitColors } from "@amical/ui";
 
 import { formatClub } from "../matchLabels";
 import type { MatchSides } from "../matchTeams";
@@ -15,5 +16,6 @@ export function formatSide(match: MatchSides, side: Side): string {
 export function getDistinctKitColor({ homeTeam, awayTeam }: MatchSides, side: Side): KitColor {
   if (side === "home") return homeTeam.kitColor;
   if (awayTeam.kitColor !== homeTeam.kitColor) return awayTeam.kitColor;
-  return homeTeam.kitColor === "white" ? "black" : "white";
+  const isDarkKit = kitColors[homeTeam.kitColor].text === brandColors.white;
+  return isDarkKit ? "yellow" : "navy";
 }
