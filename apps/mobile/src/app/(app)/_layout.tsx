@@ -3,6 +3,7 @@ import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
 import { RejectedGoalsNotice } from "../../features/matches/live/RejectedGoalsNotice";
+import { useRejectedMessageToast } from "../../features/messages/useRejectedMessageToast";
 import { PushManager } from "../../features/notifications/PushManager";
 import { useLanguageSync } from "../../features/profile/useLanguageSync";
 
@@ -11,6 +12,7 @@ export const unstable_settings = { anchor: "(tabs)" };
 
 export default function SignedInLayout(): ReactNode {
   useLanguageSync();
+  useRejectedMessageToast();
   // Keeps the teams up to date for `useOwnTeams`, which most screens call.
   useListOwnTeamsQuery();
   return (
