@@ -1,10 +1,11 @@
 import { enumValues, useChallengePagesInfiniteQuery } from "@amical/api-client";
-import { Section, TextButton } from "@amical/ui";
+import { Section } from "@amical/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ErrorBanner } from "../../components/ErrorBanner";
 import { getLoadedItems } from "../../components/query";
+import { ShowMoreButton } from "../../components/ShowMoreButton";
 import { PendingChallengeCard } from "./PendingChallengeCard";
 
 /** The pending challenges, received then sent. It renders nothing when there is none. */
@@ -31,9 +32,7 @@ export function ChallengeSections(): ReactNode {
           </Section>
         );
       })}
-      {challengesQuery.hasNextPage && (
-        <TextButton label={t("common.showMore")} onPress={challengesQuery.fetchNextPage} />
-      )}
+      <ShowMoreButton query={challengesQuery} />
     </>
   );
 }
