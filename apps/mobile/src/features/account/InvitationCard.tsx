@@ -15,11 +15,13 @@ export function InvitationCard({ team, url, ref }: InvitationCardProps): ReactNo
     <View ref={ref} collapsable={false}>
       <YStack gap="$4" padding="$5" backgroundColor="$pitch">
         <GrassBackground />
-        <Logo />
-        <Text variant="title" color="$white">
-          {t("account.share.card.title")}
-        </Text>
-        <Card rotate="-3deg" marginVertical="$1" borderWidth={0}>
+        <YStack gap="$4">
+          <Logo />
+          <Text variant="title" color="$white">
+            {t("account.share.card.title")}
+          </Text>
+        </YStack>
+        <Card rotate="-3deg" marginVertical="$1" paddingHorizontal="$1" borderWidth={0}>
           <XStack gap="$1">
             <TeamColumn team={team} label={team.club} />
             <Text variant="figure" marginTop="$3" color="$colorSecondary">

@@ -1,4 +1,4 @@
-import { Button, type CrestTeam, Screen, ScreenScroll, Text, YStack } from "@amical/ui";
+import { Button, type CrestTeam, Screen, ScreenScroll, Text, Touchable, YStack } from "@amical/ui";
 import ImageIcon from "lucide-react-native/icons/image";
 import Link from "lucide-react-native/icons/link";
 import { type ReactNode, useRef } from "react";
@@ -44,9 +44,11 @@ export function ShareAppScreen(): ReactNode {
     >
       <ScreenHeader title={t("profile.settings.shareApp")} />
       <ScreenScroll>
-        <YStack overflow="hidden" borderRadius="$sheet">
-          <InvitationCard ref={cardRef} team={team} url={landingPageUrl} />
-        </YStack>
+        <Touchable onPress={imageSharing.run}>
+          <YStack overflow="hidden" borderRadius="$sheet">
+            <InvitationCard ref={cardRef} team={team} url={landingPageUrl} />
+          </YStack>
+        </Touchable>
         <Text variant="secondary" textAlign="center">
           {t("account.share.explanation")}
         </Text>

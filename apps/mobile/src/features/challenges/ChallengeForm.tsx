@@ -45,14 +45,14 @@ function isSameSchedule(first: LocalSchedule, second: LocalSchedule): boolean {
 type ChallengeFormProps = {
   title: string;
   pairings: Pairing[];
-  initialPairing: Pairing;
+  defaultPairing: Pairing;
   params: ChallengeParams;
 };
 
 export function ChallengeForm({
   title,
   pairings,
-  initialPairing,
+  defaultPairing,
   params,
 }: ChallengeFormProps): ReactNode {
   const { t } = useTranslation();
@@ -60,7 +60,9 @@ export function ChallengeForm({
   const promptForPush = usePushPrompt();
   const [createChallenge] = useCreateChallengeMutation();
   const [clientId] = useState(randomUUID);
-  const [pairing, setPairing] = useState(initialPairing);
+  const [selectedPairing, setSelectedPairing] = useState<Pairing>();
+  // The default changes when a refetch brings a team that the cached profile lacked.
+  const pairing = selectedPairing ?? defaultPairing;
   const { replacedMatchId } = params;
   const { data: replacedMatch } = useGetMatchQuery(
     replacedMatchId ? { id: replacedMatchId } : skipToken,
@@ -68,7 +70,7 @@ export function ChallengeForm({
   const grounds = getGrounds(pairing, params);
   const form = useForm<ChallengeValues, unknown, ValidChallengeValues>({
     resolver: zodResolver(challengeSchema),
-    defaultValues: buildDefaultValues(initialPairing, params),
+    defaultValues: buildDefaultValues(defaultPairing, params),
   });
   const submission = useFormSubmission(form, async (values) => {
     const challengeCreation = {
@@ -115,7 +117,7 @@ export function ChallengeForm({
         {replacedMatchId ? (
           <RescheduleNotice />
         ) : (
-          <PairingFields pairings={pairings} value={pairing} onChange={setPairing} />
+          <PairingFields pairings={pairings} value={pairing} onChange={setSelectedPairing} />
         )}
         <Field label={t("challenges.form.preferences")}>
           <TeamPreferences team={pairing.opponentTeam} />

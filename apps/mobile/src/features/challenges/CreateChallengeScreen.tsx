@@ -26,7 +26,7 @@ function TeamsLoader({ params }: { params: ChallengeParams }): ReactNode {
     const pairings = listPairings(ownTeams, coach.teams);
     const pairing = findBestPairing(pairings, params);
     return pairing ? (
-      <ChallengeForm title={title} pairings={pairings} initialPairing={pairing} params={params} />
+      <ChallengeForm title={title} pairings={pairings} defaultPairing={pairing} params={params} />
     ) : (
       <NoPairingScreen title={title} coach={coach} toTeamId={params.toTeamId} />
     );
