@@ -92,3 +92,13 @@ def test_repeated_announcement_withdrawal_notifies_an_interested_coach_once(inte
         withdraw_announcement(interest.poster, interest.announcement).raise_for_status()
 
     assert list_answer_kinds(interest.author) == ["announcement_withdrawn"]
+
+
+def test_acceptance_sends_announcement_update_to_author_of_interest(api):
+    interest = create_pending_interest(api)
+    with open_socket(interest.author) as socket:
+        interest.poster.post(f"/interests/{interest.id}/accept")
+
+        events = socket.list_events("announcement.updated")
+
+    assert [event["announcementId"] for event in events] == [interest.announcement["id"]]

@@ -91,6 +91,9 @@ async def accept_interest(
     )
     interest.status = InterestStatus.ACCEPTED
     await mark_announcement_matched(session, announcement, match, now)
+    await publish_event(
+        session, EventType.ANNOUNCEMENT_UPDATED, announcement.id, [interest.coach_id]
+    )
     return match
 
 
