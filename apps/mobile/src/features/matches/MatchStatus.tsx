@@ -6,12 +6,11 @@ import { useTranslation } from "react-i18next";
 import { isVenueInOtherTimeZone, SECOND_MS } from "../../lib/dates";
 import { useServerNow } from "../../store/hooks";
 import { formatCountdown, formatKickoffDay } from "./kickoffLabels";
+import { MatchClock } from "./live/MatchClock";
 import { getDisplayedScore } from "./matchScores";
 import { ScoreFigure } from "./Scoreboard";
 
 const STATE_TONES = {
-  live: "danger",
-  paused: "warning",
   ended: "onDark",
   disputed: "warning",
   confirmed: "onDark",
@@ -20,20 +19,22 @@ const STATE_TONES = {
 
 /** The centre of a `Scoreboard`: the kickoff time or the score, above the state. */
 export function MatchStatus({ match }: { match: MatchSummary }): ReactNode {
-  const { t } = useTranslation();
   const now = useServerNow(5 * SECOND_MS);
-  const { state } = match;
   const score = getDisplayedScore(match);
   return (
     <>
       {score ? <ScoreFigure score={score} /> : <KickoffTime match={match} now={now} />}
-      {state === "scheduled" ? (
-        <Badge tone="onDark" label={formatCountdown(match, now)} />
-      ) : (
-        <Badge tone={STATE_TONES[state]} label={t(`matches.status.${state}`)} />
-      )}
+      <StateBadge match={match} now={now} />
     </>
   );
+}
+
+function StateBadge({ match, now }: { match: MatchSummary; now: number }): ReactNode {
+  const { t } = useTranslation();
+  const { state } = match;
+  if (state === "scheduled") return <Badge tone="onDark" label={formatCountdown(match, now)} />;
+  if (state === "live" || state === "paused") return <MatchClock match={match} />;
+  return <Badge tone={STATE_TONES[state]} label={t(`matches.status.${state}`)} />;
 }
 
 function KickoffTime({ match, now }: { match: MatchSummary; now: number }): ReactNode {
