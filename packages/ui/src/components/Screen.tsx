@@ -64,6 +64,7 @@ export function ScreenScroll({
   const footerHeight = use(FooterHeightContext);
   return (
     <KeyboardAwareScrollView
+      tabIndex={0}
       bottomOffset={footerHeight + caretMargin}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
