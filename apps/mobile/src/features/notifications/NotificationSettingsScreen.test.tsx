@@ -28,7 +28,8 @@ it("reverts a switch that could not be saved", async () => {
   fireEvent(settingSwitch, "valueChange", false);
 
   await screen.findByText(/The server is not responding/);
-  await waitFor(() => expect(settingSwitch).toBeChecked());
+  // `toBeChecked` does not support the Android switch, whose native prop is `on`.
+  await waitFor(() => expect(settingSwitch.props.value ?? settingSwitch.props.on).toBe(true));
 });
 
 it("says that the settings need a connection while offline", async () => {
