@@ -12,9 +12,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "../../../components/ConfirmSheet";
-import { ErrorBanner } from "../../../components/ErrorBanner";
 import { OnlineButton } from "../../../components/OnlineButton";
 import { useAction } from "../../../components/useAction";
+import { getErrorMessage } from "../../../lib/apiError";
 import { MatchWarnings } from "../../matches/MatchWarnings";
 import { MessageButton } from "./MessageButton";
 import { OpponentHeading } from "./OpponentHeading";
@@ -33,7 +33,9 @@ export function ReceivedInterestCard({
   const { id, team, coach, venue, status } = interest;
   const isPending = status === "pending";
   const acceptance = useAction(async () => {
-    const match = await acceptInterest({ id }).unwrap();
+    const { data: match, error } = await acceptInterest({ id });
+    // A banner would be unmounted with this card, if the interest has just been withdrawn.
+    if (!match) return showToast(getErrorMessage(error), "danger");
     void notificationAsync();
     showToast(t("announcements.received.accepted"));
     router.navigate({ pathname: "/matches/[id]", params: { id: match.id } });
@@ -50,7 +52,6 @@ export function ReceivedInterestCard({
         />
       )}
       {isPending && <MatchWarnings warnings={interest.warnings} opponentCategory={team.category} />}
-      <ErrorBanner error={acceptance.error} onRetry={acceptance.run} />
       <XStack alignItems="center" justifyContent="space-between" gap="$2">
         <MessageButton coach={coach} />
         {isPending ? (
@@ -84,7 +85,7 @@ export function ReceivedInterestCard({
         sheet={declineSheet}
         title={t("announcements.received.declineTitle", { club: team.club })}
         message={t("announcements.received.declineMessage", { name: coach.firstName })}
-        confirmLabel={t("common.decline")}
+        confirmLabel={t("announcements.received.declineConfirm")}
         onConfirm={() => declineInterest({ id }).unwrap()}
       />
     </Card>
