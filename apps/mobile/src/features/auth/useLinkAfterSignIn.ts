@@ -1,6 +1,6 @@
-import { useLinkingURL } from "expo-linking";
+import { addEventListener, getLinkingURL } from "expo-linking";
 import { type Href, router } from "expo-router";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { isLinkablePath } from "../../lib/navigation";
 
@@ -9,13 +9,20 @@ const URL_PREFIX = /^(https?:\/\/[^/]+|amical:\/)/;
 
 /** Opens, once the visitor has signed in, the link that they followed while signed out. */
 export function useLinkAfterSignIn(isSignedIn: boolean): void {
-  const url = useLinkingURL();
+  const [initialUrl] = useState(getLinkingURL);
   const pendingPathRef = useRef<Href>(null);
 
-  const storePendingPath = useEffectEvent((path: string | undefined) => {
+  const storePendingPath = useEffectEvent((url: string | null) => {
+    const path = url?.replace(URL_PREFIX, "");
     if (!isSignedIn && isLinkablePath(path) && path !== "/") pendingPathRef.current = path;
   });
-  useEffect(() => storePendingPath(url?.replace(URL_PREFIX, "")), [url]);
+
+  // `useLinkingURL` would not report a link that is followed a second time.
+  useEffect(() => {
+    storePendingPath(initialUrl);
+    const subscription = addEventListener("url", ({ url }) => storePendingPath(url));
+    return () => subscription.remove();
+  }, [initialUrl]);
 
   useEffect(() => {
     if (!isSignedIn || !pendingPathRef.current) return;
