@@ -17,14 +17,9 @@ export function CreateAnnouncementScreen(): ReactNode {
   const prefill = parsePrefill(useLocalSearchParams());
   const { selectedTeam } = useFeedFilters();
   const teamsQuery = useOwnTeams();
-  // After Add team, the cached list stays empty until its refetch ends.
-  const isAwaitingFirstTeam = teamsQuery.isFetching && teamsQuery.currentData?.length === 0;
 
   return (
-    <QueryScreen
-      query={isAwaitingFirstTeam ? { ...teamsQuery, currentData: undefined } : teamsQuery}
-      title={t("announcements.form.title")}
-    >
+    <QueryScreen query={teamsQuery} title={t("announcements.form.title")}>
       {(teams) => {
         const initialTeam =
           teams.find(({ id }) => id === prefill.teamId) ?? selectedTeam ?? teams[0];

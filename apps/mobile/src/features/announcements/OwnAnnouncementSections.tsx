@@ -3,11 +3,12 @@ import {
   useOwnAnnouncementPagesInfiniteQuery,
   useOwnInterestPagesInfiniteQuery,
 } from "@amical/api-client";
-import { Crest, Row, RowGroup, Section, TextButton } from "@amical/ui";
+import { Crest, Row, RowGroup, Section } from "@amical/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getLoadedItems, type PagedQuery } from "../../components/query";
+import { ShowMoreButton } from "../../components/ShowMoreButton";
 import { formatKickoffTime, formatShortDate } from "../../lib/dates";
 import { joinDetails } from "../../lib/text";
 import { InterestCountBadge } from "./badges";
@@ -57,21 +58,12 @@ type PagedSectionProps<Item> = {
 };
 
 function PagedSection<Item>({ title, query, renderRow }: PagedSectionProps<Item>): ReactNode {
-  const { t } = useTranslation();
   const items = getLoadedItems(query);
   if (items.length === 0) return null;
   return (
     <Section title={title}>
-      <RowGroup>
-        {items.map(renderRow)}
-        {query.hasNextPage && (
-          <TextButton
-            label={t("common.showMore")}
-            isDisabled={query.isFetchingNextPage}
-            onPress={query.fetchNextPage}
-          />
-        )}
-      </RowGroup>
+      <RowGroup>{items.map(renderRow)}</RowGroup>
+      <ShowMoreButton query={query} />
     </Section>
   );
 }

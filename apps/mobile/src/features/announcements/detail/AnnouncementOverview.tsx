@@ -49,7 +49,7 @@ export function AnnouncementOverview({
       <BadgeRow>
         <Badge tone={STATUS_TONES[status]} label={t(`announcements.status.${status}`)} />
         {announcement.isSameLevel && <SameLevelBadge />}
-        <Badge label={team.name} />
+        {team.name !== team.category && <Badge label={team.name} />}
         {team.gender && <Badge label={t(`enums.gender.${team.gender}`)} />}
         {team.division ? <Badge label={team.division} /> : null}
         {!isOwn && status === "open" && <InterestCountBadge count={announcement.interestCount} />}

@@ -1,10 +1,8 @@
 import {
   type AnnouncementDetail,
-  type ChallengeVenue,
   type SuggestedOpponent,
   type TeamSummary,
   useListSuggestedOpponentsQuery,
-  type Venue,
 } from "@amical/api-client";
 import { Badge, BadgeRow, Card, Section, SkeletonCards, XStack } from "@amical/ui";
 import { router } from "expo-router";
@@ -13,7 +11,6 @@ import { useTranslation } from "react-i18next";
 
 import { ErrorBanner } from "../../../components/ErrorBanner";
 import { OfflineNotice, OnlineButton } from "../../../components/OnlineButton";
-import { useOwnTeams } from "../../teams/useOwnTeams";
 import { OpponentHeading } from "./OpponentHeading";
 
 /** The teams that the poster can challenge for the slot of `announcement`. */
@@ -24,19 +21,13 @@ export function SuggestionsSection({
 }): ReactNode {
   const { t } = useTranslation();
   const { id, teamId, date, time, side, place, lat, lng } = announcement;
-  const ownTeam = useOwnTeams().currentData?.find((team) => team.id === teamId);
+  const venueParams = side === "home" ? { place, lat, lng } : { venue: "their_ground" };
   const { currentData, error, refetch } = useListSuggestedOpponentsQuery({ id });
-
-  function buildVenueParams(): { venue: ChallengeVenue } & Partial<Venue> {
-    if (side === "away") return { venue: "their_ground" };
-    if (place === ownTeam?.groundAddress) return { venue: "our_ground" };
-    return { venue: "other_address", place, lat, lng };
-  }
 
   function openChallengeForm({ id: toTeamId, coachId }: TeamSummary): void {
     router.navigate({
       pathname: "/challenges/new",
-      params: { coachId, toTeamId, fromTeamId: teamId, date, time, ...buildVenueParams() },
+      params: { coachId, toTeamId, fromTeamId: teamId, date, time, ...venueParams },
     });
   }
 

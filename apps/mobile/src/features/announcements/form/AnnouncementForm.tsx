@@ -26,10 +26,6 @@ type AnnouncementFormProps = {
   prefill: AnnouncementPrefill;
 };
 
-function findFormField(requestField: string): string {
-  return requestField === "lat" || requestField === "lng" ? "place" : requestField;
-}
-
 export function AnnouncementForm({
   teams,
   initialTeam,
@@ -41,7 +37,7 @@ export function AnnouncementForm({
     defaultValues: buildDefaultValues(initialTeam, prefill),
   });
   const { control } = form;
-  const submission = useFormSubmission(form, usePostAnnouncement(), findFormField);
+  const submission = useFormSubmission(form, usePostAnnouncement());
   const [teamId, date, side] = useWatch({ control, name: ["teamId", "date", "side"] });
 
   function getTeam(id: string): OwnTeam {

@@ -2,6 +2,7 @@ import { enumValues, fieldLimits, type OwnTeam } from "@amical/api-client";
 import { z } from "zod/mini";
 
 import { buildTextSchema } from "../../../lib/validation";
+import { challengeParamsSchema } from "../../challenges/challengeFormValues";
 import { getDefaultKickoff } from "../../challenges/defaultKickoff";
 import { addressSchema } from "../../places/address";
 
@@ -14,15 +15,9 @@ export const announcementSchema = z.object({
   note: buildTextSchema(fieldLimits.AnnouncementCreation.note),
 });
 
-const prefillSchema = z.partial(
-  z.object({
-    teamId: z.string(),
-    date: z.iso.date(),
-    time: z.iso.time({ precision: -1 }),
-    place: z.string(),
-    lat: z.coerce.number(),
-    lng: z.coerce.number(),
-  }),
+const prefillSchema = z.extend(
+  z.pick(challengeParamsSchema, { date: true, time: true, place: true, lat: true, lng: true }),
+  { teamId: z.optional(z.string()) },
 );
 
 export type AnnouncementValues = z.input<typeof announcementSchema>;
