@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { usePullToRefresh } from "../../components/usePullToRefresh";
 import { useAppDispatch } from "../../store/hooks";
 import { OwnAnnouncementSections } from "../announcements/OwnAnnouncementSections";
-import { ChallengeSections } from "../challenges/ChallengeSections";
+import { ChallengeSection } from "../challenges/ChallengeSection";
 import { NoUpcomingMatchState } from "../matches/upcoming/NoUpcomingMatchState";
 import { LatestResultSection, UnconfirmedResultSection } from "../matches/upcoming/resultSections";
 import { UpcomingMatchSections } from "../matches/upcoming/UpcomingMatchSections";
@@ -22,9 +22,10 @@ export function UpcomingView({ onShowHistory }: { onShowHistory: () => void }): 
   return (
     <ScreenScroll refreshControl={refreshControl}>
       <PushPermissionBanner />
-      <ChallengeSections />
+      <ChallengeSection direction="received" />
       <UnconfirmedResultSection />
       <UpcomingMatchSections query={matchesQuery} />
+      <ChallengeSection direction="sent" />
       <OwnAnnouncementSections />
       {hasNoMatch && <NoUpcomingMatchState />}
       <LatestResultSection onShowHistory={onShowHistory} />
