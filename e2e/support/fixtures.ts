@@ -39,7 +39,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     async ({ browserName: _browserName }, provide) => {
       const apiServer = await startApiServer();
       await provide(apiServer);
-      await apiServer.stop();
+      await apiServer.dispose();
     },
     { scope: "worker" },
   ],
