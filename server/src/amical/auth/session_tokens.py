@@ -10,6 +10,7 @@ from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amical.auth.models import SessionToken
+from amical.core.columns import fetch_rows
 from amical.core.errors import UnauthorizedError
 from amical.events.service import EventType, publish_event
 
@@ -40,11 +41,12 @@ def create_session_token(session: AsyncSession, coach_id: UUID, now: datetime) -
 
 
 async def authenticate_token(session: AsyncSession, token: str, now: datetime) -> Principal:
-    result = await session.execute(_SELECT_PRINCIPAL, {"token_hash": hash_token(token), "now": now})
-    row = result.first()
-    if row is None:
+    rows = await fetch_rows(
+        session, _SELECT_PRINCIPAL, {"token_hash": hash_token(token), "now": now}
+    )
+    if not rows:
         raise UnauthorizedError("The session token is unknown, expired or revoked")
-    return Principal(*row)
+    return Principal(*rows[0])
 
 
 async def revoke_session_tokens(

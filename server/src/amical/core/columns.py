@@ -4,7 +4,7 @@ A list selects each item as one JSON text. Pydantic parses it several times fast
 and SQLAlchemy convert the same values column by column.
 """
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from typing import Any, TypeVar
 from uuid import UUID
 
@@ -13,6 +13,7 @@ from sqlalchemy import (
     JSON,
     ColumnElement,
     Executable,
+    Row,
     Select,
     SQLColumnExpression,
     Text,
@@ -21,7 +22,7 @@ from sqlalchemy import (
     select,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
 IdExpression = UUID | SQLColumnExpression[UUID]
 # A column or a label.
@@ -53,6 +54,18 @@ def select_json(*columns: NamedColumn) -> Select[str]:
     return select(build_json_object(*columns).cast(Text).label("item"))
 
 
+async def fetch_rows(
+    session: AsyncSession, statement: Executable, parameters: Mapping[str, object]
+) -> Sequence[Row[*tuple[Any, ...]]]:
+    """Execute `statement`, which selects no entity, without the cost of the ORM's loading."""
+
+    def execute_statement(sync_session: Session) -> Sequence[Row[*tuple[Any, ...]]]:
+        sync_session.flush()
+        return sync_session.connection().execute(statement, parameters).all()
+
+    return await session.run_sync(execute_statement)
+
+
 async def fetch_items(
     session: AsyncSession,
     schema: type[SchemaT],
@@ -60,5 +73,5 @@ async def fetch_items(
     parameters: Mapping[str, object],
 ) -> list[SchemaT]:
     """Execute `statement`, built with `select_json`, and validate each row as `schema`."""
-    rows = await session.execute(statement, parameters)
+    rows = await fetch_rows(session, statement, parameters)
     return [schema.model_validate_json(row.item) for row in rows]

@@ -11,7 +11,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from amical.coaches.models import Coach
 from amical.coaches.schemas import CoachSummary
 from amical.coaches.visibility import build_visible_coach_filter
-from amical.core.columns import NamedColumn, build_json_object, fetch_items, nest_schema_columns
+from amical.core.columns import (
+    NamedColumn,
+    build_json_object,
+    fetch_items,
+    fetch_rows,
+    nest_schema_columns,
+)
 from amical.core.schemas import ResponseModel
 from amical.matches.access import build_not_found_error
 from amical.matches.models import Goal, Match, MatchState, MatchTeam, Side
@@ -91,13 +97,12 @@ _SELECT_LAST_MEETING = (
 async def get_match_detail(
     session: AsyncSession, coach_id: UUID, match_id: UUID, now: datetime
 ) -> MatchDetail:
-    result = await session.execute(_SELECT_MATCH, {"coach_id": coach_id, "match_id": match_id})
-    row = result.first()
-    if row is None:
+    rows = await fetch_rows(session, _SELECT_MATCH, {"coach_id": coach_id, "match_id": match_id})
+    if not rows:
         raise build_not_found_error(coach_id, match_id)
-    match_row = MatchRow.model_validate_json(row.item)
+    match_row = MatchRow.model_validate_json(rows[0].item)
     match = build_match_summary(match_row, now)
-    relations = MatchRelations.model_validate(row.relations)
+    relations = MatchRelations.model_validate(rows[0].relations)
     goals = relations.goals
     players = {
         side: relations.own_players if side is match.viewer_side else relations.opponent_players

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from amical.coaches.models import Coach
 from amical.coaches.visibility import build_unblocked_filter
+from amical.core.columns import fetch_rows
 from amical.core.errors import NotFoundError
 from amical.core.pagination import LATEST_INSTANT, Page, PageRequest
 from amical.notifications.models import Notification
@@ -40,8 +41,8 @@ _COUNT_UNREAD = select(func.count().label("unread_count")).where(
 async def list_notifications(
     session: AsyncSession, coach_id: UUID, paging: PageRequest
 ) -> Page[InboxNotification]:
-    rows = await session.execute(
-        _SELECT_PAGE, {"coach_id": coach_id, **paging.build_parameters(LATEST_INSTANT)}
+    rows = await fetch_rows(
+        session, _SELECT_PAGE, {"coach_id": coach_id, **paging.build_parameters(LATEST_INSTANT)}
     )
     return paging.build_page(
         [render_notification(row) for row in rows], lambda item: (item.created_at, item.id)

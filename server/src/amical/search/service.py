@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from amical.coaches.models import Coach
 from amical.coaches.search_text import normalize_name
-from amical.core.columns import select_json
+from amical.core.columns import fetch_rows, select_json
 from amical.core.pagination import Page, PageRequest
 from amical.search.models import SearchTarget
 from amical.search.ranking import CURSOR_ID, CURSOR_RANK, ROW_LIMIT, SearchVariant, build_candidates
@@ -59,11 +59,11 @@ async def _run_search(
         has_query=bool(query),
         viewer_has_team=viewer["viewer_lat"] is not None,
     )
-    result = await session.execute(
+    rows = await fetch_rows(
+        session,
         _build_statement(variant),
         {**viewer, **filters, "query": query, **request.paging.build_parameters(_FIRST_PAGE_RANK)},
     )
-    rows = result.all()
     items = [result_schema.model_validate_json(row.item) for row in rows]
     ranks = {item.id: row.rank for item, row in zip(items, rows, strict=True)}
     return request.paging.build_page(items, lambda item: (ranks[item.id], item.id))

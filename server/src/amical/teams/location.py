@@ -6,6 +6,7 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amical.coaches.models import Coach
+from amical.core.columns import fetch_rows
 from amical.places.regions import Region
 from amical.teams.models import Team
 
@@ -22,5 +23,7 @@ async def locate_coach(
     session: AsyncSession, coach_id: UUID, team_id: UUID | None = None
 ) -> tuple[Region, float | None, float | None]:
     """Return the region of `coach_id` and the ground of `team_id`, else of their first team."""
-    result = await session.execute(_SELECT_LOCATION, {"coach_id": coach_id, "team_id": team_id})
-    return result.one()
+    [(region, lat, lng)] = await fetch_rows(
+        session, _SELECT_LOCATION, {"coach_id": coach_id, "team_id": team_id}
+    )
+    return region, lat, lng
