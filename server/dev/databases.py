@@ -44,15 +44,15 @@ def build_database_url(database_name: str) -> str:
 
 
 @contextmanager
-def create_temporary_database(template_name: str = "template1") -> Iterator[str]:
-    """Yield the URL of a new, migrated copy of the database `template_name`."""
+def create_temporary_database(template_name: str | None = None) -> Iterator[str]:
+    """Yield the URL of a new, migrated database: empty, or a copy of `template_name`."""
     database_url = build_database_url(f"amical_test_{uuid4().hex}")
+    statement = "CREATE DATABASE {name}"
+    if template_name is not None:
+        # The default strategy also writes every page to the write-ahead log.
+        statement += f" TEMPLATE {template_name} STRATEGY FILE_COPY"
     try:
-        _execute_statement(
-            database_url,
-            f"CREATE DATABASE {{name}} TEMPLATE {template_name}",
-            connect_to="postgres",
-        )
+        _execute_statement(database_url, statement, connect_to="postgres")
         prepare_database(database_url)
         yield database_url
     finally:

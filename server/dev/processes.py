@@ -82,8 +82,8 @@ class ApiProcess(LoggedProcess):
         self.socket_url = f"ws://127.0.0.1:{self.port}/ws"
         # Identifies the database connections of this process in pg_stat_activity.
         self.application_name = f"amical-api-{self.port}"
-        variables = build_environment(database_url, find_free_port(), find_free_port())
-        variables["PGAPPNAME"] = self.application_name
+        self.variables = build_environment(database_url, find_free_port(), find_free_port())
+        variables = {**self.variables, "PGAPPNAME": self.application_name}
         super().__init__(
             build_amical_command(variables, "serve", f"--port={self.port}"),
             log_directory / f"{self.application_name}.log",
