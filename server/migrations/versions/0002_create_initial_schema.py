@@ -70,6 +70,14 @@ def upgrade() -> None:
         postgresql_using="gist",
         postgresql_ops={"search_text": "gist_trgm_ops(siglen=512)"},
     )
+    op.create_index(
+        "ix_coaches_words",
+        "coaches",
+        [sa.literal_column("string_to_array(search_text, ' ')")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
     op.create_table(
         "outbox_jobs",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -794,6 +802,14 @@ def upgrade() -> None:
         ["sport", "category", "ground_lat", "ground_lng", "id"],
         unique=False,
     )
+    op.create_index(
+        "ix_teams_words",
+        "teams",
+        [sa.literal_column("string_to_array(search_text, ' ')")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
     op.create_table(
         "alert_matches",
         sa.Column("alert_id", sa.Uuid(), nullable=False),
@@ -1288,6 +1304,12 @@ def downgrade() -> None:
     op.drop_table("announcements")
     op.drop_index(op.f("ix_alert_matches_coach_id"), table_name="alert_matches")
     op.drop_table("alert_matches")
+    op.drop_index(
+        "ix_teams_words",
+        table_name="teams",
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
     op.drop_index(op.f("ix_teams_sport_category_ground_lat_ground_lng_id"), table_name="teams")
     op.drop_index(
         "ix_teams_search",
@@ -1342,6 +1364,12 @@ def downgrade() -> None:
     op.drop_table("abuse_reports")
     op.drop_table("rate_limit_counters")
     op.drop_table("outbox_jobs")
+    op.drop_index(
+        "ix_coaches_words",
+        table_name="coaches",
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
     op.drop_index(
         op.f("ix_coaches_search_text"),
         table_name="coaches",

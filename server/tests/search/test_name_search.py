@@ -1,5 +1,6 @@
 import pytest
 
+from amical.search.name_ranking import MAX_MATCHES_PER_STAGE
 from tests.factories.coaches import create_coach
 from tests.factories.search import create_coach_with_team, search_coach_ids
 from tests.factories.teams import VILLEURBANNE, VINCENNES, create_team
@@ -92,3 +93,39 @@ def test_query_with_nul_character_is_rejected(api):
     response = create_coach(api).get("/search/teams", params={"query": "a\x00"})
 
     assert get_field_errors(response) == {"query": "invalid_request"}
+
+
+@pytest.mark.parametrize("query", ["matrin", "marrin", "mrtin", "matrin sophie"])
+def test_typo_in_short_word_finds_name(api, query):
+    coach = create_coach_with_team(api, "Sophie", "Martin")
+
+    assert search_coach_ids(create_coach(api), query=query) == [coach.id]
+
+
+def test_typo_finds_coach_without_team(api):
+    coach = create_coach(api, "Sophie", "Martin")
+
+    assert search_coach_ids(create_coach(api), query="matrin") == [coach.id]
+
+
+def test_name_with_typo_follows_name_that_starts_with_query(api):
+    misspelled = create_coach_with_team(api, "Sophie", "Martin")
+    prefixed = create_coach_with_team(api, club="US Matringhem")
+
+    assert search_coach_ids(create_coach(api), query="matrin") == [prefixed.id, misspelled.id]
+
+
+def test_query_with_wrong_word_finds_similar_club(api):
+    coach = create_coach_with_team(api, club="US Vincennes")
+
+    assert search_coach_ids(create_coach(api), query="fc vincennes") == [coach.id]
+
+
+def test_exact_name_is_found_beyond_limit_of_nearer_prefix_matches(api):
+    for _ in range(2):
+        neighbor = create_coach(api, "Hugo", "Martinez")
+        for _ in range(MAX_MATCHES_PER_STAGE // 2):
+            create_team(neighbor)
+    exact = create_coach_with_team(api, "Sophie", "Martin", ground=VILLEURBANNE)
+
+    assert search_coach_ids(create_coach_with_team(api), "teams", query="martin")[0] == exact.id

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Double, bindparam, exists, select
+from sqlalchemy import ARRAY, Double, any_, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amical.announcements.models import Announcement, AnnouncementStatus, Interest
@@ -15,7 +15,7 @@ from amical.coaches.models import Coach
 from amical.coaches.schemas import CoachSummary
 from amical.coaches.visibility import build_visible_coach_filter
 from amical.core.columns import fetch_items, nest_schema_columns, select_json
-from amical.core.pagination import Page
+from amical.core.pagination import Page, build_constant_limit
 from amical.matches.models import Match, MatchState, MatchTeam
 from amical.matches.recent_form import build_recent_form_column
 from amical.places.distance import build_bounding_box_filter, build_distance_expression
@@ -73,7 +73,7 @@ _SELECT_CANDIDATES = (
     .join(Coach, Coach.id == Team.coach_id)
     .where(
         _NEAREST_TEAMS.c.distance_km <= MAX_DISTANCE_KM,
-        Team.level.in_(bindparam("levels", expanding=True)),
+        Team.level == any_(bindparam("levels", type_=ARRAY(Team.level.type))),
         ~Team.archived,
         Team.coach_id != bindparam("coach_id"),
         build_visible_coach_filter(bindparam("coach_id")),
@@ -82,7 +82,7 @@ _SELECT_CANDIDATES = (
         ~_IS_CHALLENGED_THAT_DAY,
     )
     .order_by(_NEAREST_TEAMS.c.distance_km)
-    .limit(CANDIDATE_COUNT)
+    .limit(build_constant_limit(CANDIDATE_COUNT))
 )
 
 

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from amical.coaches.search_text import TRIGRAM_OPERATOR_CLASS, build_search_text
+from amical.coaches.search_text import TRIGRAM_OPERATOR_CLASS, build_search_text, build_word_index
 from amical.core.database import Base, UuidPrimaryKey
 from amical.core.localization import Language
 from amical.places.regions import Region
@@ -19,6 +19,7 @@ class Coach(Base):
             postgresql_using="gist",
             postgresql_ops={"search_text": TRIGRAM_OPERATOR_CLASS},
         ),
+        build_word_index("ix_coaches_words"),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -2,6 +2,8 @@
 
 import re
 
+from sqlalchemy import ColumnElement, Index, SQLColumnExpression, column, func, literal_column
+
 from amical.core.text import normalize_search_text
 
 # The default signature of 12 bytes has every bit set at national size and excludes no index page.
@@ -18,7 +20,8 @@ def normalize_name(name: str) -> str:
 def build_search_text(name: str) -> str:
     """Return the normalized `name`, then the other spellings of its compound words.
 
-    "Jean-Luc N’Diaye" gives "jean luc ndiaye jeanluc n diaye".
+    "Jean-Luc N’Diaye" gives " jean luc ndiaye jeanluc n diaye ". Every word has a space on both
+    sides, for LIKE patterns.
     """
     search_text = normalize_name(name)
     for word in name.split():
@@ -26,4 +29,18 @@ def build_search_text(name: str) -> str:
         for spelling in (" ".join(parts), "".join(parts)):
             if spelling not in search_text:
                 search_text += f" {spelling}"
-    return search_text
+    return f" {search_text} "
+
+
+def build_word_array(text: SQLColumnExpression[str]) -> ColumnElement[list[str]]:
+    return func.string_to_array(text, literal_column("' '"))
+
+
+def build_word_index(name: str) -> Index:
+    """Return an index on the words of a table's `search_text`."""
+    return Index(
+        name,
+        build_word_array(column("search_text")),
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )

@@ -11,8 +11,15 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 POOL_SIZE = 10
 CONNECT_TIMEOUT_SECONDS = 5
-# The threshold lets a name search tolerate a small typo.
-CONNECTION_OPTIONS = "-c timezone=UTC -c pg_trgm.word_similarity_threshold=0.5"
+CONNECTION_SETTINGS = {
+    "timezone": "UTC",
+    # Lets a name search tolerate a wrong word.
+    "pg_trgm.word_similarity_threshold": 0.5,
+    # The default of 4 assumes a rotating disk, and scans a table to join a few hundred rows.
+    "random_page_cost": 1.1,
+    # Compiling takes longer than any statement of a request.
+    "jit": "off",
+}
 
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4, sort_order=-1)]
 
@@ -69,7 +76,9 @@ class Database:
             hide_parameters=True,
             connect_args={
                 "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-                "options": CONNECTION_OPTIONS,
+                "options": " ".join(
+                    f"-c {name}={value}" for name, value in CONNECTION_SETTINGS.items()
+                ),
             },
         )
         transactional_engine = self.engine.execution_options(isolation_level="READ COMMITTED")

@@ -13,6 +13,7 @@ from uuid import UUID
 
 from fastapi import Depends, Query
 from pydantic import AwareDatetime, FiniteFloat, TypeAdapter
+from sqlalchemy import ColumnElement, literal_column
 
 from amical.core.errors import InvalidFieldError
 from amical.core.schemas import SINGLE_LINE, ResponseModel
@@ -53,6 +54,11 @@ class PageRequest:
         if len(items) <= self.limit:
             return Page(items=page_items)
         return Page(items=page_items, next_cursor=_encode_cursor(get_sort_key(page_items[-1])))
+
+
+def build_constant_limit(row_count: int) -> ColumnElement[int]:
+    """Render `row_count` inline, so that PostgreSQL can estimate and reuse a prepared plan."""
+    return literal_column(str(row_count))
 
 
 def _encode_cursor(sort_key: SortKey) -> str:

@@ -3,9 +3,9 @@
 import heapq
 from collections.abc import Iterator
 from enum import Enum, auto
-from string import ascii_lowercase
 from typing import NamedTuple
 
+from amical.core.text import generate_edits
 from amical.places.index import IndexEntry, load_place_index
 from amical.places.parsing import ParsedQuery, Token
 from amical.places.regions import Region
@@ -94,24 +94,13 @@ def _find_typo_candidates(query: ParsedQuery, name_candidates: list[Candidate]) 
         key = query.build_key(start)
         if start >= matched_start or not _MIN_TYPO_LENGTH <= len(key) <= _MAX_TYPO_LENGTH:
             continue
-        if corrected_keys := names.key_set.intersection(_generate_edits(key)):
+        if corrected_keys := names.key_set.intersection(generate_edits(key)):
             return [
                 Candidate(entry, Span(MatchKind.NAME_TYPO, start, end))
                 for corrected_key in sorted(corrected_keys)
                 for entry in names.find_by_key(corrected_key)
             ]
     return []
-
-
-def _generate_edits(key: str) -> Iterator[str]:
-    """Yield `key` with one deletion, transposition, insertion or substitution."""
-    for index in range(len(key)):
-        head, character, tail = key[:index], key[index], key[index + 1 :]
-        yield head + tail
-        yield head + tail[:1] + character + tail[1:]
-        for letter in ascii_lowercase:
-            yield f"{head}{letter}{character}{tail}"
-            yield f"{head}{letter}{tail}"
 
 
 def _find_postcode_candidates(

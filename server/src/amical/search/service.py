@@ -12,9 +12,11 @@ from amical.coaches.models import Coach
 from amical.coaches.search_text import normalize_name
 from amical.core.columns import fetch_rows, select_json
 from amical.core.pagination import Page, PageRequest
+from amical.search.distance_ranking import rank_by_distance
 from amical.search.models import SearchTarget
-from amical.search.ranking import CURSOR_ID, CURSOR_RANK, ROW_LIMIT, SearchVariant, build_candidates
+from amical.search.name_ranking import build_name_parameters, rank_by_name, select_query_words
 from amical.search.schemas import CoachSearchResult, SearchFilters, TeamSearchResult
+from amical.search.variants import CURSOR_ID, CURSOR_RANK, ROW_LIMIT, SearchVariant
 from amical.search.viewer import COACH_COLUMN, TEAM_COLUMN, load_viewer_parameters
 from amical.teams.models import Team
 
@@ -50,19 +52,27 @@ async def _run_search(
     target: SearchTarget,
     result_schema: type[ResultT],
 ) -> Page[ResultT]:
+    query = normalize_name(request.query)
+    if query and not any(map(str.isalnum, query)):
+        # The query has no trigram to look up in the index.
+        return Page(items=[])
     viewer = await load_viewer_parameters(session, viewer_id, request.viewer_team_id)
     filters = request.filters.model_dump(exclude_none=True)
-    query = normalize_name(request.query)
     variant = SearchVariant(
         target=target,
         filter_names=tuple(filters),
-        has_query=bool(query),
+        word_count=len(select_query_words(query)),
         viewer_has_team=viewer["viewer_lat"] is not None,
     )
     rows = await fetch_rows(
         session,
         _build_statement(variant),
-        {**viewer, **filters, "query": query, **request.paging.build_parameters(_FIRST_PAGE_RANK)},
+        {
+            **viewer,
+            **filters,
+            **build_name_parameters(query),
+            **request.paging.build_parameters(_FIRST_PAGE_RANK),
+        },
     )
     items = [result_schema.model_validate_json(row.item) for row in rows]
     ranks = {item.id: row.rank for item, row in zip(items, rows, strict=True)}
@@ -71,7 +81,7 @@ async def _run_search(
 
 @cache
 def _build_statement(variant: SearchVariant) -> Select[*tuple[Any, ...]]:
-    candidates = build_candidates(variant)
+    candidates = rank_by_name(variant) if variant.word_count else rank_by_distance(variant)
     item_id = (
         candidates.c.team_id if variant.target is SearchTarget.TEAMS else candidates.c.coach_id
     )

@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from amical.coaches.models import Coach
-from amical.coaches.search_text import TRIGRAM_OPERATOR_CLASS, build_search_text
+from amical.coaches.search_text import TRIGRAM_OPERATOR_CLASS, build_search_text, build_word_index
 from amical.core.database import Base, UuidPrimaryKey, build_enum_type
 from amical.places.regions import Region
 
@@ -84,7 +84,7 @@ class Team(Base):
     __tablename__ = "teams"
     __table_args__ = (
         UniqueConstraint("coach_id", "client_id"),
-        # Returns teams in order of name similarity, of distance, or of both.
+        # Returns the teams that match a name and the filters, in order of distance.
         Index(
             "ix_teams_search",
             text("build_unit_vector(ground_lat, ground_lng)"),
@@ -98,6 +98,7 @@ class Team(Base):
             postgresql_ops={"search_text": TRIGRAM_OPERATOR_CLASS},
             postgresql_where=text("NOT archived"),
         ),
+        build_word_index("ix_teams_words"),
         # Serves suggestions within a radius, and the search filters that few teams meet.
         Index(None, "sport", "category", "ground_lat", "ground_lng", "id"),
     )
