@@ -68,8 +68,6 @@ class Database:
             parse_database_url(database_url),
             pool_size=POOL_SIZE,
             max_overflow=0,
-            # The most recently used connection is the likeliest to have a statement prepared.
-            pool_use_lifo=True,
             isolation_level="AUTOCOMMIT",
             skip_autocommit_rollback=True,
             # Parameters hold message texts and hashes, which must not reach the logs.
