@@ -257,6 +257,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/goals/${encodeURIComponent(String(queryArg.id))}`,
           method: "DELETE",
+          params: {
+            onlyIfDuplicate: queryArg.onlyIfDuplicate,
+          },
         }),
         invalidatesTags: ["matches"],
       }),
@@ -703,6 +706,7 @@ export type ReportScoreApiArg = {
 export type DeleteGoalApiResponse = /** status 200 Successful Response */ MatchDetail;
 export type DeleteGoalApiArg = {
   id: string;
+  onlyIfDuplicate?: boolean;
 };
 export type ListAnnouncementsApiResponse =
   /** status 200 Successful Response */ PageAnnouncementCard;

@@ -231,3 +231,14 @@ def test_concurrent_goals_and_replays_each_count_once(api):
 
     assert {reply.result()["type"] for reply in replies} == {"command.accepted"}
     assert get_score(match) == (8, 0)
+
+
+def test_deleting_both_copies_of_duplicate_keeps_one_goal(api):
+    match = create_live_match(api)
+    add_goal(match.home_coach, match)
+    goals = add_goal(match.away_coach, match)["match"]["goals"]
+
+    for coach, goal in zip((match.home_coach, match.away_coach), goals, strict=True):
+        coach.delete(f"/goals/{goal['id']}", params={"onlyIfDuplicate": True}).raise_for_status()
+
+    assert get_score(match) == (1, 0)

@@ -20,8 +20,9 @@ from amical.core.columns import (
 )
 from amical.core.schemas import ResponseModel
 from amical.matches.access import build_not_found_error
+from amical.matches.duplicates import has_duplicate
 from amical.matches.models import Goal, Match, MatchState, MatchTeam, Side
-from amical.matches.schemas import MatchDetail, MatchGoal, MatchPlayer, MatchSummary
+from amical.matches.schemas import MatchDetail, MatchGoal, MatchPlayer, MatchSummary, StoredGoal
 from amical.matches.summaries import (
     OPPONENT_TEAM,
     OWN_TEAM,
@@ -30,19 +31,6 @@ from amical.matches.summaries import (
     build_match_summary,
 )
 from amical.teams.models import Player
-
-DUPLICATE_GOAL_WINDOW_MINUTES = 1
-
-
-class StoredGoal(ResponseModel):
-    id: UUID
-    client_id: UUID
-    side: Side
-    entered_by_side: Side
-    minute: int
-    own_goal: bool
-    player_id: UUID | None
-    player_number: int | None
 
 
 class MatchRelations(ResponseModel):
@@ -143,16 +131,7 @@ def _build_goal(
         match_id=match.id,
         team_id=match.home_team_id if goal.side is Side.HOME else match.away_team_id,
         player_name=next((player.name for player in players if player.id == goal.player_id), None),
-        possible_duplicate=match.state is not MatchState.CONFIRMED and _has_duplicate(goal, goals),
-    )
-
-
-def _has_duplicate(goal: StoredGoal, goals: Sequence[StoredGoal]) -> bool:
-    return any(
-        other_goal.side is goal.side
-        and other_goal.entered_by_side is not goal.entered_by_side
-        and abs(other_goal.minute - goal.minute) <= DUPLICATE_GOAL_WINDOW_MINUTES
-        for other_goal in goals
+        possible_duplicate=match.state is not MatchState.CONFIRMED and has_duplicate(goal, goals),
     )
 
 

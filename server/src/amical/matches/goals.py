@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from amical.core.errors import InvalidFieldError, NotFoundError
 from amical.matches.access import build_coach_filter, lock_own_match
+from amical.matches.duplicates import has_duplicate
 from amical.matches.errors import GoalLimitError
 from amical.matches.models import IN_PROGRESS_STATES, Goal, Match, Side
 from amical.matches.schemas import MAX_SCORE, GoalInput
@@ -48,7 +49,9 @@ async def add_goal(session: AsyncSession, coach_id: UUID, body: GoalInput, now: 
     await publish_match_update(session, match)
 
 
-async def delete_goal(session: AsyncSession, coach_id: UUID, goal_id: UUID) -> Match:
+async def delete_goal(
+    session: AsyncSession, coach_id: UUID, goal_id: UUID, *, only_if_duplicate: bool
+) -> Match:
     """Delete the goal `goal_id`, whichever coach entered it, and return its match."""
     match_id = await session.scalar(
         select(Match.id).join(Goal).where(Goal.id == goal_id, build_coach_filter(coach_id))
@@ -61,6 +64,11 @@ async def delete_goal(session: AsyncSession, coach_id: UUID, goal_id: UUID) -> M
         return match
     if match.state not in IN_PROGRESS_STATES:
         raise build_state_error(match.state, f"delete goal {goal_id}")
+    if only_if_duplicate:
+        # The other coach may have just deleted the other copy.
+        remaining_goals = await session.scalars(match.goals.select().where(~Goal.deleted))
+        if not has_duplicate(goal, remaining_goals):
+            return match
     goal.deleted = True
     _change_score(match, goal.side, -1)
     await publish_match_update(session, match)

@@ -69,7 +69,11 @@ async def report_score(
 
 @router.delete("/goals/{id}")
 async def delete_goal(
-    goal_id: PathId, session: Session, coach_id: CurrentCoachId, now: Now
+    goal_id: PathId,
+    session: Session,
+    coach_id: CurrentCoachId,
+    now: Now,
+    only_if_duplicate: Annotated[bool, Query(alias="onlyIfDuplicate")] = False,
 ) -> MatchDetail:
-    match = await goals.delete_goal(session, coach_id, goal_id)
+    match = await goals.delete_goal(session, coach_id, goal_id, only_if_duplicate=only_if_duplicate)
     return await get_match_detail(session, coach_id, match.id, now)

@@ -108,6 +108,17 @@ class MatchPlayer(ResponseModel):
     name: str | None = Field(description="Null for a player of the opponent.")
 
 
+class StoredGoal(ResponseModel):
+    id: UUID
+    client_id: UUID
+    side: Side
+    entered_by_side: Side
+    minute: int
+    own_goal: bool
+    player_id: UUID | None
+    player_number: int | None
+
+
 class MatchGoal(ResponseModel):
     id: UUID
     client_id: UUID
