@@ -1,10 +1,10 @@
-import { Button, Sheet, useColors, useSheet, useThemeName, YStack } from "@amical/ui";
+import { PickerModal, useColors, useThemeName } from "@amical/ui";
 import NativeDateTimePicker, {
   DateTimePickerAndroid,
 } from "@react-native-community/datetimepicker";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
+import { Keyboard, Platform } from "react-native";
 
 import type { DateTimePickerProps } from "./types";
 
@@ -37,29 +37,34 @@ function IosDateTimePicker({
   const { t, i18n } = useTranslation();
   const colors = useColors();
   const themeName = useThemeName();
-  const sheet = useSheet();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   return (
     <>
-      {renderTrigger(sheet.open)}
-      <Sheet
-        sheet={sheet}
+      {renderTrigger(openPicker)}
+      <PickerModal
+        isOpen={isOpen}
         title={label}
-        footer={<Button label={t("common.done")} onPress={sheet.close} />}
+        closeLabel={t("common.done")}
+        onClose={() => setIsOpen(false)}
       >
-        <YStack alignItems="center">
-          <NativeDateTimePicker
-            mode={mode}
-            display={mode === "date" ? "inline" : "spinner"}
-            locale={i18n.language === "fr" ? "fr-FR" : "en-GB"}
-            themeVariant={themeName}
-            accentColor={colors.primary}
-            minuteInterval={5}
-            value={value}
-            minimumDate={minimumDate}
-            onValueChange={(_event, date) => onChange(date)}
-          />
-        </YStack>
-      </Sheet>
+        <NativeDateTimePicker
+          mode={mode}
+          display={mode === "date" ? "inline" : "spinner"}
+          locale={i18n.language === "fr" ? "fr-FR" : "en-GB"}
+          themeVariant={themeName}
+          accentColor={colors.primary}
+          minuteInterval={5}
+          value={value}
+          minimumDate={minimumDate}
+          onValueChange={(_event, date) => onChange(date)}
+        />
+      </PickerModal>
     </>
   );
 }

@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 import { YStack } from "tamagui";
 
 import { Row } from "./Row";
-import { Sheet, type SheetController } from "./Sheet";
+import { Sheet } from "./Sheet";
+import type { SheetController } from "./useSheet";
 
 export type MenuItem = {
   label: string;

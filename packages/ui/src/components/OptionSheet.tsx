@@ -5,8 +5,9 @@ import { YStack } from "tamagui";
 import { Icon } from "./Icon";
 import type { Option } from "./option";
 import { Row } from "./Row";
-import { Sheet, type SheetController } from "./Sheet";
+import { Sheet } from "./Sheet";
 import { Touchable } from "./Touchable";
+import type { SheetController } from "./useSheet";
 
 type OptionSheetProps<Value> = {
   sheet: SheetController;

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import type { Option } from "./option";
 import { OptionSheet } from "./OptionSheet";
 import { PickerField } from "./PickerField";
-import { useSheet } from "./Sheet";
+import { useSheet } from "./useSheet";
 
 type SelectFieldProps<Value> = {
   label: string;

@@ -1,44 +1,17 @@
-import { createRef, type ReactNode, type RefObject, useState } from "react";
-import { Keyboard, useWindowDimensions } from "react-native";
-import ActionSheet, { type ActionSheetRef, ScrollView } from "react-native-actions-sheet";
+import { type ReactNode, useEffect, useState } from "react";
+import { useWindowDimensions } from "react-native";
+import ActionSheet from "react-native-actions-sheet";
 import { XStack, YStack } from "tamagui";
 
 import { useColors } from "../theme/useColors";
+import { createSheetQueue, SheetQueueContext } from "./sheetQueue";
+import { SheetScroll } from "./SheetScroll";
 import { Text } from "./Text";
+import type { SheetController } from "./useSheet";
 
 const CORNER_RADIUS = 24;
 /** Leaves part of the backdrop visible, to be tapped. */
 const MAX_HEIGHT_RATIO = 0.84;
-
-export type SheetController = {
-  open: () => void;
-  /** iOS shows one modal at a time: navigate or open another sheet in `onClosed`. */
-  close: (onClosed?: () => void) => void;
-  actionSheetProps: { ref: RefObject<ActionSheetRef | null>; onClose: () => void };
-};
-
-function createSheetController(): SheetController {
-  const ref = createRef<ActionSheetRef>();
-  let pendingCallback: (() => void) | undefined;
-  return {
-    open() {
-      Keyboard.dismiss();
-      pendingCallback = undefined;
-      ref.current?.show();
-    },
-    close(onClosed) {
-      if (!ref.current?.isOpen()) return onClosed?.();
-      pendingCallback = onClosed;
-      ref.current.hide();
-    },
-    actionSheetProps: { ref, onClose: () => pendingCallback?.() },
-  };
-}
-
-export function useSheet(): SheetController {
-  const [controller] = useState(createSheetController);
-  return controller;
-}
 
 type SheetProps = {
   sheet: SheetController;
@@ -52,17 +25,11 @@ type SheetProps = {
   children?: ReactNode;
 };
 
-export function Sheet({
-  sheet,
-  title,
-  subtitle,
-  leading,
-  action,
-  footer,
-  children,
-}: SheetProps): ReactNode {
+export function Sheet(props: SheetProps): ReactNode {
+  const { sheet } = props;
   const colors = useColors();
-  const { height: windowHeight } = useWindowDimensions();
+  // A sheet can be unmounted while it waits in the queue.
+  useEffect(() => sheet.leaveQueue, [sheet]);
   return (
     <ActionSheet
       {...sheet.actionSheetProps}
@@ -76,12 +43,33 @@ export function Sheet({
         borderTopRightRadius: CORNER_RADIUS,
       }}
     >
+      <SheetContent {...props} />
+    </ActionSheet>
+  );
+}
+
+function SheetContent({
+  sheet,
+  title,
+  subtitle,
+  leading,
+  action,
+  footer,
+  children,
+}: SheetProps): ReactNode {
+  const { height: windowHeight } = useWindowDimensions();
+  const [nestedSheetQueue] = useState(createSheetQueue);
+  useEffect(() => sheet.leaveQueue, [sheet]);
+  return (
+    <SheetQueueContext value={nestedSheetQueue}>
       <YStack
         flexShrink={1}
         maxHeight={windowHeight * MAX_HEIGHT_RATIO}
         gap="$3"
         paddingTop="$2"
         paddingBottom="$4"
+        // A collapsed view would not receive VoiceOver's escape gesture.
+        collapsable={false}
         onAccessibilityEscape={() => sheet.close()}
       >
         <XStack alignItems="center" gap="$3" paddingHorizontal="$4">
@@ -94,17 +82,13 @@ export function Sheet({
           </YStack>
           {action}
         </XStack>
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
-          <YStack gap="$3" paddingHorizontal="$4">
-            {children}
-          </YStack>
-        </ScrollView>
+        <SheetScroll>{children}</SheetScroll>
         {footer && (
           <YStack gap="$2" paddingHorizontal="$4">
             {footer}
           </YStack>
         )}
       </YStack>
-    </ActionSheet>
+    </SheetQueueContext>
   );
 }

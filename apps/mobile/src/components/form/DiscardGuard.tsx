@@ -1,6 +1,11 @@
 import { useSheet } from "@amical/ui";
 import { useNavigation } from "expo-router";
-import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
+import {
+  type NavigationAction,
+  StackActions,
+  usePreventRemove,
+  useRoute,
+} from "expo-router/react-navigation";
 import { type ReactNode, useRef } from "react";
 import { type Control, type FieldValues, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -15,12 +20,15 @@ export function DiscardGuard<Values extends FieldValues, ValidValues>({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const route = useRoute();
   const sheet = useSheet();
   const blockedActionRef = useRef<NavigationAction>(null);
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
 
   usePreventRemove(isDirty && !isSubmitting && !isSubmitSuccessful, ({ data }) => {
     blockedActionRef.current = data.action;
+    // iOS presents no modal from a screen that another one covers.
+    if (!navigation.isFocused()) navigation.dispatch(StackActions.popTo(route.name, route.params));
     sheet.open();
   });
 
