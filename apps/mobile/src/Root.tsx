@@ -13,29 +13,27 @@ import { type AppStore, loadStore } from "./store/store";
 
 const routeContext = require.context("./app");
 
+// The root layout hides it: on Android, the router renders nothing until it has the launch URL.
 void SplashScreen.preventAutoHideAsync();
 
 type RootProps = { adapters: Adapters; apiUrl: string };
 
 export function Root({ adapters, apiUrl }: RootProps): ReactNode {
-  const [areFontsLoaded] = useFonts({
+  const [areFontsLoaded, fontError] = useFonts({
     Montserrat_500Medium,
     Montserrat_600SemiBold,
     Montserrat_700Bold,
     Montserrat_800ExtraBold,
   });
   const [store, setStore] = useState<AppStore | null>(null);
-  const isReady = areFontsLoaded && store !== null;
+  // After a `fontError`, text is drawn in the system font.
+  const areFontsSettled = areFontsLoaded || fontError !== null;
 
   useEffect(() => {
     void loadStore(apiUrl, adapters.tokenStorage).then(setStore);
   }, [adapters, apiUrl]);
 
-  useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
-
-  if (!isReady) return null;
+  if (!areFontsSettled || !store) return null;
   return (
     <AppProviders store={store} adapters={adapters}>
       <ExpoRoot context={routeContext} />

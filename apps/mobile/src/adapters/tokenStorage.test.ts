@@ -1,11 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { getItemAsync } from "expo-secure-store";
 
 import { tokenStorage } from "./tokenStorage";
 
 jest.mock("expo-secure-store", () => {
   const items = new Map();
   return {
-    getItemAsync: async (key: string) => items.get(key) ?? null,
+    getItemAsync: jest.fn(async (key: string) => items.get(key) ?? null),
     setItemAsync: async (key: string, value: string) => items.set(key, value),
     deleteItemAsync: async (key: string) => items.delete(key),
   };
@@ -28,6 +29,12 @@ it("loads nothing once cleared", async () => {
 
 it("discards a session that survived a reinstall", async () => {
   await AsyncStorage.clear();
+
+  expect(await tokenStorage.load()).toBeNull();
+});
+
+it("loads nothing when the session cannot be decrypted", async () => {
+  jest.mocked(getItemAsync).mockRejectedValueOnce(new Error("Could not decrypt the value"));
 
   expect(await tokenStorage.load()).toBeNull();
 });

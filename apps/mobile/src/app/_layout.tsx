@@ -1,7 +1,8 @@
 import { useColors, useThemeName } from "@amical/ui";
 import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 
 import { useLinkAfterSignIn } from "../features/auth/useLinkAfterSignIn";
 import { useAppSelector } from "../store/hooks";
@@ -14,6 +15,9 @@ export default function RootLayout(): ReactNode {
   const isDark = useThemeName() === "dark";
   const isSignedIn = useAppSelector(selectSession) !== null;
   useLinkAfterSignIn(isSignedIn);
+  useEffect(() => {
+    SplashScreen.hide();
+  }, []);
 
   return (
     <ThemeProvider
