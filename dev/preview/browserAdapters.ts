@@ -29,4 +29,8 @@ export const browserAdapters: Adapters = {
     },
   },
   openDirections: async (address) => alert(`Directions\n\n${address}`),
+  setColorScheme: (colorScheme) => {
+    document.documentElement.style.colorScheme =
+      colorScheme === "unspecified" ? "light dark" : colorScheme;
+  },
 };

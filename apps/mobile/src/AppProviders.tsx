@@ -7,7 +7,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 
-import { AdaptersContext } from "./adapters/context";
+import { AdaptersContext, useAdapters } from "./adapters/context";
 import type { Adapters } from "./adapters/types";
 import { i18n, selectSupportedLanguage } from "./lib/i18n";
 import { useAppSelector } from "./store/hooks";
@@ -36,6 +36,7 @@ export function AppProviders({ store, adapters, children }: AppProvidersProps): 
 
 /** Applies the coach's language and theme, which follow the device by default. */
 function PreferencesProvider({ children }: { children: ReactNode }): ReactNode {
+  const { setColorScheme } = useAdapters();
   const preferences = useAppSelector(selectPreferences);
   const deviceLanguage = selectSupportedLanguage(useLocales());
   const deviceTheme = useColorScheme() === "dark" ? "dark" : "light";
@@ -45,6 +46,10 @@ function PreferencesProvider({ children }: { children: ReactNode }): ReactNode {
   useLayoutEffect(() => {
     void i18n.changeLanguage(language);
   }, [language]);
+
+  useLayoutEffect(() => {
+    setColorScheme(preferences.theme === "system" ? "unspecified" : preferences.theme);
+  }, [preferences.theme, setColorScheme]);
 
   return <UiProvider themeName={themeName}>{children}</UiProvider>;
 }

@@ -23,6 +23,7 @@ export function createTestAdapters(overrides: Partial<Adapters> = {}): Adapters 
     },
     calendar: { addEvent: jest.fn(async () => "closed" as const) },
     openDirections: jest.fn(async () => undefined),
+    setColorScheme: jest.fn(),
     ...overrides,
   };
 }

@@ -1,3 +1,5 @@
+import { Appearance } from "react-native";
+
 import { calendar } from "./calendar";
 import { DateTimePicker } from "./DateTimePicker";
 import { openDirections } from "./directions";
@@ -18,4 +20,5 @@ export const deviceAdapters: Adapters = {
   share,
   calendar,
   openDirections,
+  setColorScheme: Appearance.setColorScheme,
 };

@@ -1,5 +1,5 @@
 import type { ComponentType, ReactNode, RefObject } from "react";
-import type { View } from "react-native";
+import type { ColorSchemeName, View } from "react-native";
 
 export type TokenStorage = {
   load: () => Promise<string | null>;
@@ -57,4 +57,6 @@ export type Adapters = {
   share: ShareAdapter;
   calendar: CalendarAdapter;
   openDirections: (address: string) => Promise<void>;
+  /** Sets the theme of the keyboard and of native dialogs. "unspecified" follows the device. */
+  setColorScheme: (colorScheme: ColorSchemeName) => void;
 };
