@@ -36,7 +36,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    "expo-router",
+    ["expo-router", { sitemap: false }],
     ["expo-calendar", { remindersPermission: false }],
     ["expo-localization", { supportedLocales: ["fr", "en"] }],
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: PITCH_GREEN }],
