@@ -49,6 +49,7 @@ export function PagedList<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={{
         paddingHorizontal: 16,
         paddingTop: 8,

@@ -38,7 +38,7 @@ export function QueryView<Data>({
     );
   }
   return (
-    <YStack accessible role="progressbar" aria-label={t("common.loading")}>
+    <YStack accessible tabIndex={0} role="progressbar" aria-label={t("common.loading")}>
       {skeleton}
     </YStack>
   );

@@ -6,6 +6,7 @@ import { type Tone, tones } from "../theme/themes";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useScreenReaderAlert } from "./useScreenReaderAlert";
 
 type BannerProps = {
   tone: Tone;
@@ -16,6 +17,8 @@ type BannerProps = {
 
 export function Banner({ tone, icon, message, action }: BannerProps): ReactNode {
   const { background, foreground } = tones[tone];
+  const isAlert = tone === "danger";
+  useScreenReaderAlert(isAlert ? message : undefined);
   return (
     <XStack
       alignItems="center"
@@ -27,7 +30,7 @@ export function Banner({ tone, icon, message, action }: BannerProps): ReactNode 
     >
       <Icon icon={icon} size={18} color={foreground} />
       <Text
-        role={tone === "danger" ? "alert" : undefined}
+        role={isAlert ? "alert" : undefined}
         variant="captionStrong"
         color={`$${foreground}`}
         flex={1}

@@ -4,11 +4,13 @@ import { styled, XStack, YStack } from "tamagui";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
+import { useScreenReaderAlert } from "./useScreenReaderAlert";
 
 type FieldProps = { label?: string; hint?: string; error?: string; children: ReactNode };
 
 /** A form control with its label above, and its error or else its hint below. */
 export function Field({ label, hint, error, children }: FieldProps): ReactNode {
+  useScreenReaderAlert(error && label ? `${label}, ${error}` : error);
   return (
     <YStack gap="$1.5">
       {label ? <Text variant="captionStrong">{label}</Text> : null}

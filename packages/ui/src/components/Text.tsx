@@ -9,6 +9,8 @@ export const Text = styled(TamaguiText, {
   fontSize: 15,
   lineHeight: 21,
   textAlign: "left",
+  // iOS scales text up to 357%, at which a fixed header and footer leave no room for the content.
+  maxFontSizeMultiplier: 2,
 
   variants: {
     variant: {

@@ -41,6 +41,7 @@ export function TextField({
         {icon && <Icon icon={icon} size={18} />}
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           placeholderTextColor={colors.colorSecondary}
           cursorColor={colors.primary}
           style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.color }]}
