@@ -47,7 +47,7 @@ prepareDatabase();
 const host = findLanAddress();
 const apiUrl = `http://${host}:${API_PORT}`;
 const expoEnvironment = {
-  EXPO_OFFLINE: "1",
+  EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? "1",
   EXPO_NO_TELEMETRY: "1",
   EXPO_UNSTABLE_HEADLESS: "1",
   EXPO_PUBLIC_API_URL: apiUrl,
