@@ -1,5 +1,6 @@
 """The application under test, with a controlled clock and recording adapters."""
 
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
@@ -75,3 +76,10 @@ def get_field_errors(response):
 def get_error(response):
     """Return the status and the error code of `response`."""
     return response.status_code, response.json().get("code")
+
+
+def run_concurrently(*functions):
+    """Call each of `functions` in its own thread, and return their results in order."""
+    with ThreadPoolExecutor(len(functions)) as executor:
+        futures = [executor.submit(function) for function in functions]
+    return [future.result() for future in futures]

@@ -1,3 +1,5 @@
+from functools import partial
+
 import pytest
 
 from amical.core.database import Base
@@ -13,7 +15,7 @@ from tests.factories.matches import (
 from tests.factories.notifications import list_notification_kinds
 from tests.factories.scenarios import SENT_TEXT, create_full_account, report_abuse
 from tests.factories.sockets import open_socket
-from tests.harness import get_error
+from tests.harness import get_error, run_concurrently
 
 
 def delete_account(coach, password=PASSWORD):
@@ -145,3 +147,13 @@ def test_web_form_says_how_long_to_wait(api):
         sign_in(api, coach.email, "wrong password")
 
     assert "Try again in 15\u00a0min." in submit_deletion_form(api, coach.email).text
+
+
+def test_opponents_can_delete_their_accounts_concurrently(api):
+    scenario = create_full_account(api)
+
+    responses = run_concurrently(
+        partial(delete_account, scenario.coach), partial(delete_account, scenario.opponent)
+    )
+
+    assert [response.status_code for response in responses] == [204, 204]

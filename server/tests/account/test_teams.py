@@ -1,3 +1,4 @@
+from functools import partial
 from uuid import uuid4
 
 from tests.factories.announcements import create_announcement
@@ -5,16 +6,8 @@ from tests.factories.coaches import create_coach
 from tests.factories.matches import create_live_match, create_match, get_match
 from tests.factories.notifications import list_notification_kinds
 from tests.factories.scenarios import create_open_items, list_open_item_kinds
-from tests.factories.teams import build_team_body, create_team
-from tests.harness import get_field_errors
-
-
-def archive_team(coach, team):
-    return coach.post(f"/teams/{team['id']}/archive").raise_for_status()
-
-
-def update_team(coach, team, **fields):
-    return coach.put(f"/teams/{team['id']}", json=build_team_body(**fields))
+from tests.factories.teams import archive_team, build_team_body, create_team, update_team
+from tests.harness import get_field_errors, run_concurrently
 
 
 def test_preview_lists_each_item_with_its_opponent(api):
@@ -116,3 +109,14 @@ def test_category_can_change_with_open_items(api):
     scenario = create_open_items(api)
 
     assert update_team(scenario.coach, scenario.team, category="U14").json()["category"] == "U14"
+
+
+def test_opponents_can_archive_their_teams_concurrently(api):
+    scenario = create_open_items(api)
+
+    responses = run_concurrently(
+        partial(archive_team, scenario.coach, scenario.team),
+        partial(archive_team, scenario.opponent, scenario.opponent_team),
+    )
+
+    assert [response.status_code for response in responses] == [204, 204]

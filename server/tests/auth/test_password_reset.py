@@ -1,3 +1,5 @@
+from functools import partial
+
 from tests.factories.accounts import (
     EMAIL,
     get_latest_token,
@@ -6,7 +8,7 @@ from tests.factories.accounts import (
     sign_in,
 )
 from tests.factories.coaches import create_coach
-from tests.harness import get_error
+from tests.harness import get_error, run_concurrently
 
 NEW_PASSWORD = "a brand new password"
 
@@ -68,3 +70,16 @@ def test_verification_token_cannot_reset_password(api):
     register_coach(api)
 
     assert get_error(reset_password(api, get_latest_token(api))) == (400, "invalid_link")
+
+
+def test_only_one_of_two_concurrent_reset_links_works(api):
+    coach = create_coach(api)
+    first_token = request_reset_token(api, coach.email)
+    api.clock.advance(minutes=1)
+    second_token = request_reset_token(api, coach.email)
+
+    responses = run_concurrently(
+        partial(reset_password, api, first_token), partial(reset_password, api, second_token)
+    )
+
+    assert sorted(response.status_code for response in responses) == [204, 400]

@@ -21,3 +21,11 @@ def build_team_body(ground=MONTREUIL, **fields):
 
 def create_team(coach, **fields):
     return coach.post("/teams", json=build_team_body(**fields)).raise_for_status().json()
+
+
+def update_team(coach, team, **fields):
+    return coach.put(f"/teams/{team['id']}", json=build_team_body(**fields))
+
+
+def archive_team(coach, team):
+    return coach.post(f"/teams/{team['id']}/archive").raise_for_status()

@@ -1,14 +1,10 @@
 from uuid import uuid4
 
 from tests.factories.coaches import create_coach
-from tests.factories.teams import build_team_body, create_team
+from tests.factories.teams import build_team_body, create_team, update_team
 from tests.harness import get_error, get_field_errors
 
 PLAYERS = [{"name": "Inès", "number": 7}, {"name": "Noah", "number": 9}]
-
-
-def update_team(coach, team, **fields):
-    return coach.put(f"/teams/{team['id']}", json=build_team_body(**fields))
 
 
 def test_created_team_is_listed(api):

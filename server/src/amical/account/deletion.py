@@ -13,12 +13,11 @@ from amical.auth.schemas import Credentials
 from amical.auth.session_tokens import revoke_session_tokens
 from amical.auth.sign_in import verify_credentials
 from amical.coaches.models import Coach
-from amical.coaches.service import lock_coach
 from amical.core.context import AppContext
 from amical.matches.access import build_coach_filter, lock_matches
 from amical.matches.models import UNCONFIRMED_STATES, Goal, Match, MatchTeam
 from amical.matches.service import cancel_match
-from amical.moderation.open_items import cancel_open_items
+from amical.moderation.open_items import cancel_open_items, lock_coach_for_cancellation
 from amical.notifications.models import Notification, NotificationKind
 from amical.outbox.models import OutboxJob
 
@@ -31,10 +30,10 @@ async def delete_account(context: AppContext, credentials: Credentials, ip_addre
         raise WrongPasswordError("password is incorrect") from error
 
     async with context.database.begin_transaction() as session:
-        await lock_coach(session, coach.id)
+        await lock_coach_for_cancellation(session, coach.id)
         await _cancel_unconfirmed_items(session, coach.id, context.clock.now())
         await revoke_session_tokens(session, coach.id)
-        # Unlike `lock_coach`, this lock also waits for a job that is copying the coach's name.
+        # Unlike the first lock, this one also waits for a job that is copying the coach's name.
         await session.execute(select(Coach.id).filter_by(id=coach.id).with_for_update())
         await _erase_from_matches(session, coach.id)
         await _erase_from_notifications(session, coach.id)

@@ -10,14 +10,18 @@ from amical.account.errors import SportLockedError
 from amical.announcements.scope import ItemScope
 from amical.coaches.service import lock_coach
 from amical.core.errors import NotFoundError
-from amical.moderation.open_items import cancel_open_items, list_open_items
+from amical.moderation.open_items import (
+    cancel_open_items,
+    list_open_items,
+    lock_coach_for_cancellation,
+)
 from amical.search.profile_changes import record_profile_change
 from amical.teams.models import Sport, Team
 
 
 async def archive_team(session: AsyncSession, coach_id: UUID, team_id: UUID, now: datetime) -> None:
     """Hide the team and cancel its open items. A repeated call changes nothing."""
-    await lock_coach(session, coach_id)
+    await lock_coach_for_cancellation(session, coach_id)
     team = await session.scalar(select(Team).filter_by(id=team_id, coach_id=coach_id))
     if team is None:
         raise NotFoundError(f"Team {team_id} not found among the teams of coach {coach_id}")

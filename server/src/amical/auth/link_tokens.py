@@ -5,12 +5,14 @@ from datetime import timedelta
 from uuid import UUID
 
 from itsdangerous import BadSignature, Signer
-from sqlalchemy import ColumnElement, and_, delete, select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amical.auth.errors import InvalidLinkError
 from amical.auth.models import LinkPurpose, LinkToken
 from amical.auth.session_tokens import hash_token
+from amical.coaches.models import Coach
+from amical.coaches.service import lock_coach
 from amical.core.context import AppContext
 
 LINK_LIFETIMES = {
@@ -28,26 +30,33 @@ def create_link_token(
     return _create_signer(context, purpose).sign(nonce).decode()
 
 
-async def check_link_token(
+async def get_link_token(
     session: AsyncSession, context: AppContext, purpose: LinkPurpose, token: str
-) -> None:
-    """Raise `InvalidLinkError` unless `token` is usable. The token is not consumed."""
-    token_filter = _build_token_filter(context, purpose, token)
-    if await session.scalar(select(LinkToken.coach_id).where(token_filter)) is None:
+) -> LinkToken:
+    """Return the row of `token` without consuming it, or raise `InvalidLinkError`."""
+    try:
+        nonce = _create_signer(context, purpose).unsign(token).decode()
+    except BadSignature as error:
+        raise InvalidLinkError(f"The {purpose} token has an invalid signature") from error
+    link_token = await session.scalar(
+        select(LinkToken).where(
+            LinkToken.nonce_hash == hash_token(nonce), LinkToken.expires_at > context.clock.now()
+        )
+    )
+    if link_token is None:
         raise InvalidLinkError(f"The {purpose} token is expired or already used")
+    return link_token
 
 
 async def consume_link_token(
     session: AsyncSession, context: AppContext, purpose: LinkPurpose, token: str
-) -> UUID:
-    """Delete `token` atomically and return the id of its coach."""
-    token_filter = _build_token_filter(context, purpose, token)
-    coach_id = await session.scalar(
-        delete(LinkToken).where(token_filter).returning(LinkToken.coach_id)
-    )
-    if coach_id is None:
-        raise InvalidLinkError(f"The {purpose} token is expired or already used")
-    return coach_id
+) -> Coach:
+    """Delete `token` and return its coach, locked."""
+    link_token = await get_link_token(session, context, purpose, token)
+    coach = await lock_coach(session, link_token.coach_id)
+    # Another request may have consumed or revoked the token before the lock was granted.
+    await session.delete(await get_link_token(session, context, purpose, token))
+    return coach
 
 
 async def revoke_link_tokens(session: AsyncSession, coach_id: UUID) -> None:
@@ -56,15 +65,3 @@ async def revoke_link_tokens(session: AsyncSession, coach_id: UUID) -> None:
 
 def _create_signer(context: AppContext, purpose: LinkPurpose) -> Signer:
     return Signer(context.settings.secret_key.get_secret_value(), salt=purpose.value)
-
-
-def _build_token_filter(
-    context: AppContext, purpose: LinkPurpose, token: str
-) -> ColumnElement[bool]:
-    try:
-        nonce = _create_signer(context, purpose).unsign(token).decode()
-    except BadSignature as error:
-        raise InvalidLinkError(f"The {purpose} token has an invalid signature") from error
-    return and_(
-        LinkToken.nonce_hash == hash_token(nonce), LinkToken.expires_at > context.clock.now()
-    )

@@ -11,7 +11,7 @@ from pydantic import ValidationError
 
 from amical.auth import service, texts
 from amical.auth.errors import InvalidLinkError
-from amical.auth.link_tokens import check_link_token
+from amical.auth.link_tokens import get_link_token
 from amical.auth.models import LinkPurpose
 from amical.auth.schemas import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, PasswordReset
 from amical.core.dependencies import Context, Session
@@ -44,7 +44,7 @@ async def show_reset_page(
     session: Session, context: Context, token: str = "", language: Language = Language.FR
 ) -> HTMLResponse:
     try:
-        await check_link_token(session, context, LinkPurpose.PASSWORD_RESET, token)
+        await get_link_token(session, context, LinkPurpose.PASSWORD_RESET, token)
     except InvalidLinkError:
         return _render_invalid_link(language, texts.INVALID_RESET_LINK_MESSAGE)
     return render_page("auth/reset_password.html", language, texts=texts, token=token, error=None)

@@ -15,7 +15,6 @@ from amical.auth.schemas import PasswordReset, Registration
 from amical.auth.session_tokens import revoke_session_tokens
 from amical.auth.sign_in import FAILED_SIGN_INS_PER_EMAIL
 from amical.coaches.models import Coach
-from amical.coaches.service import lock_coach
 from amical.core.context import AppContext
 from amical.core.rate_limits import RateLimit, consume_rate_limit, reset_rate_limit
 from amical.outbox.service import enqueue_job
@@ -62,18 +61,16 @@ async def request_password_reset(session: AsyncSession, email: str, now: datetim
 
 
 async def verify_email(session: AsyncSession, context: AppContext, token: str) -> None:
-    coach_id = await consume_link_token(session, context, LinkPurpose.VERIFICATION, token)
-    _activate_coach(session, await lock_coach(session, coach_id), context.clock.now())
+    coach = await consume_link_token(session, context, LinkPurpose.VERIFICATION, token)
+    _activate_coach(session, coach, context.clock.now())
 
 
 async def reset_password(session: AsyncSession, context: AppContext, body: PasswordReset) -> None:
-    coach_id = await consume_link_token(session, context, LinkPurpose.PASSWORD_RESET, body.token)
-    password_hash = await hash_password(body.password)
-    coach = await lock_coach(session, coach_id)
-    coach.password_hash = password_hash
+    coach = await consume_link_token(session, context, LinkPurpose.PASSWORD_RESET, body.token)
+    coach.password_hash = await hash_password(body.password)
     _activate_coach(session, coach, context.clock.now())
-    await revoke_link_tokens(session, coach_id)
-    await revoke_session_tokens(session, coach_id)
+    await revoke_link_tokens(session, coach.id)
+    await revoke_session_tokens(session, coach.id)
     await reset_rate_limit(session, FAILED_SIGN_INS_PER_EMAIL, coach.email)
 
 

@@ -5,8 +5,8 @@ from datetime import datetime
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
-from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, func, make_url, select
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 POOL_SIZE = 10
@@ -54,6 +54,11 @@ class Base(DeclarativeBase):
 def parse_database_url(database_url: str) -> URL:
     """Return `database_url` with the psycopg driver selected."""
     return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+async def acquire_advisory_lock(session: AsyncSession, key: str) -> None:
+    """Wait for the lock named `key`, and hold it until the transaction of `session` ends."""
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(key))))
 
 
 class Database:

@@ -29,6 +29,8 @@ from amical.announcements.models import Announcement, Interest
 from amical.announcements.scope import ItemScope
 from amical.challenges.cancellation import build_pending_challenge_filter, close_challenge
 from amical.challenges.models import Challenge
+from amical.coaches.models import Coach
+from amical.coaches.service import lock_coach
 from amical.core.columns import (
     IdExpression,
     NamedColumn,
@@ -36,6 +38,7 @@ from amical.core.columns import (
     list_schema_columns,
     select_json,
 )
+from amical.core.database import acquire_advisory_lock
 from amical.matches.access import build_coach_filter, build_team_filter, lock_matches
 from amical.matches.models import Match, MatchState
 from amical.matches.schedule import Schedule, ScheduleColumns
@@ -52,6 +55,15 @@ async def list_open_items(
     ids = {name: value for name, value in vars(scope).items() if value is not None}
     items = await fetch_items(session, OpenItem, _build_list_statement(*ids), {**ids, "now": now})
     return sorted(items, key=lambda item: item.kickoff)
+
+
+async def lock_coach_for_cancellation(session: AsyncSession, coach_id: UUID) -> Coach:
+    """Lock `coach_id` in a transaction that changes the items shared with any other coach.
+
+    Such transactions run one at a time: two would lock their shared rows in opposite orders.
+    """
+    await acquire_advisory_lock(session, "cancel_open_items")
+    return await lock_coach(session, coach_id)
 
 
 async def cancel_open_items(session: AsyncSession, scope: ItemScope[UUID], now: datetime) -> None:

@@ -4,12 +4,13 @@ import asyncio
 import logging
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, literal_column, select, update
+from sqlalchemy import ColumnElement, literal_column, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amical.coaches.models import Coach
 from amical.core.adapters import PushSender
 from amical.core.context import AppContext
+from amical.core.database import acquire_advisory_lock
 from amical.notifications.models import Notification
 from amical.notifications.rendering import (
     IS_RECIPIENT,
@@ -32,7 +33,7 @@ _HAS_PENDING_PUSH = Notification.pending_push_count > literal_column("0")
 async def register_push_token(session: AsyncSession, coach_id: UUID, push_token: str) -> None:
     """Assign `push_token` to `coach_id`, and remove it from the coach who had it."""
     # Concurrent registrations of one token would otherwise violate its unique constraint.
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(push_token))))
+    await acquire_advisory_lock(session, f"push_token:{push_token}")
     await session.execute(
         update(Coach)
         .where(Coach.push_token == push_token, Coach.id != coach_id)
