@@ -4,8 +4,13 @@ import pytest
 from sqlalchemy import update
 
 from amical.matches.models import Match
-from tests.factories.announcements import KICKOFF
-from tests.factories.challenges import accept_challenge, get_challenge, propose_new_date
+from tests.factories.announcements import KICKOFF, create_pending_interest, get_announcement
+from tests.factories.challenges import (
+    accept_challenge,
+    create_challenge,
+    get_challenge,
+    propose_new_date,
+)
 from tests.factories.matches import create_live_match, create_match, get_match
 from tests.factories.teams import create_team
 from tests.harness import get_error
@@ -73,3 +78,28 @@ def test_proposal_must_be_between_the_teams_of_the_match(match):
     response = propose_new_date(match, toTeamId=create_team(match.away_coach)["id"])
 
     assert get_error(response) == (404, "not_found")
+
+
+def test_replaced_match_leaves_upcoming_list(match, proposal):
+    new_match = accept_challenge(match.away_coach, proposal["id"]).json()
+
+    upcoming_matches = match.home_coach.list_items("/matches", view="upcoming")
+
+    assert [item["id"] for item in upcoming_matches] == [new_match["id"]]
+
+
+def test_replaced_match_is_cancelled_by_neither_side(match, proposal):
+    accept_challenge(match.away_coach, proposal["id"]).raise_for_status()
+
+    assert get_match(match.home_coach, match.id)["cancelledBySide"] is None
+
+
+def test_announcement_links_to_rescheduled_match(api):
+    interest = create_pending_interest(api)
+    match_id = interest.poster.post(f"/interests/{interest.id}/accept").json()["id"]
+    teams = interest.posting_team, interest.interested_team
+    proposal = create_challenge(interest.poster, *teams, time="15:00", replacedMatchId=match_id)
+
+    new_match = accept_challenge(interest.author, proposal["id"]).json()
+
+    assert get_announcement(interest.poster, interest.announcement)["matchId"] == new_match["id"]

@@ -30,7 +30,7 @@ def insert_matches(api, day_offsets, **options):
         ({"state": "scheduled"}, "upcoming"),
         ({"state": "live"}, "upcoming"),
         ({"state": "paused", "paused_at": START_TIME}, "upcoming"),
-        ({"state": "cancelled"}, "upcoming"),
+        ({"state": "cancelled", "cancelled_by_side": "home"}, "upcoming"),
         ({"state": "ended"}, "awaiting_confirmation"),
         ({"state": "disputed"}, "awaiting_confirmation"),
         ({"score": (2, 0)}, "history"),
@@ -61,7 +61,7 @@ def test_unstarted_match_needs_a_score_after_kickoff(api):
 def test_cancelled_match_is_listed_until_local_midnight(
     api, minutes_after_midnight, expected_count
 ):
-    match = create_match(api, kickoff=START_TIME, state="cancelled")
+    match = create_match(api, kickoff=START_TIME, state="cancelled", cancelled_by_side="home")
 
     api.clock.advance(hours=14, minutes=minutes_after_midnight)
 

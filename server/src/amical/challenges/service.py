@@ -11,13 +11,12 @@ from amical.announcements.models import IS_OPEN_ANNOUNCEMENT, Announcement
 from amical.challenges.cancellation import close_challenge
 from amical.challenges.errors import ChallengeClosedError
 from amical.challenges.models import Challenge, ChallengeStatus
-from amical.challenges.rescheduling import lock_replaced_match
+from amical.challenges.rescheduling import lock_replaced_match, replace_match
 from amical.coaches.service import lock_coaches
 from amical.core.errors import ForbiddenError, NotFoundError
 from amical.events.service import EventType, publish_event
 from amical.matches.models import Match, Side, SourceType
 from amical.matches.schedule import Schedule
-from amical.matches.service import cancel_match
 from amical.notifications.models import NotificationKind
 from amical.teams.models import Team
 
@@ -30,10 +29,9 @@ async def accept_challenge(
     replaced_match = await lock_replaced_match(
         session, challenge.replaced_match_id, challenge.from_team, challenge.to_team
     )
-    notification_kind = NotificationKind.MATCH_SCHEDULED
-    if replaced_match is not None:
-        await cancel_match(session, replaced_match, coach_id, now, notify=False)
-        notification_kind = NotificationKind.MATCH_RESCHEDULED
+    notification_kind = (
+        NotificationKind.MATCH_RESCHEDULED if replaced_match else NotificationKind.MATCH_SCHEDULED
+    )
     match = await create_accepted_match(
         session,
         team=challenge.to_team,
@@ -45,6 +43,8 @@ async def accept_challenge(
         notification_kind=notification_kind,
         now=now,
     )
+    if replaced_match is not None:
+        await replace_match(session, replaced_match, match)
     challenge.status = ChallengeStatus.ACCEPTED
     challenge.match_id = match.id
     await _match_challenger_announcements(session, challenge, match, now)

@@ -71,6 +71,7 @@ class Match(ScheduleColumns, Base):
     # The count of goals until the match is confirmed, then the confirmed score.
     home_score: Mapped[int] = mapped_column(default=0)
     away_score: Mapped[int] = mapped_column(default=0)
+    # NULL for a cancelled match that another one replaces, since both coaches agreed.
     cancelled_by_side: Mapped[Side | None]
     cancellation_reason: Mapped[str] = mapped_column(default="")
     kickoff_reminder_sent: Mapped[bool] = mapped_column(default=False)

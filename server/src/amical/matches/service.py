@@ -84,13 +84,7 @@ async def cancel_own_match(
 
 
 async def cancel_match(
-    session: AsyncSession,
-    match: Match,
-    coach_id: UUID,
-    now: datetime,
-    *,
-    reason: str = "",
-    notify: bool = True,
+    session: AsyncSession, match: Match, coach_id: UUID, now: datetime, *, reason: str = ""
 ) -> None:
     """Cancel the locked, unconfirmed `match` on behalf of its coach `coach_id`."""
     own_team = match.get_own_team(coach_id)
@@ -101,5 +95,4 @@ async def cancel_match(
     match.cancelled_by_side = own_team.side
     match.cancellation_reason = reason
     await publish_match_update(session, match)
-    if notify:
-        await notify_opponent(session, NotificationKind.MATCH_CANCELLED, match, own_team, now)
+    await notify_opponent(session, NotificationKind.MATCH_CANCELLED, match, own_team, now)

@@ -98,7 +98,7 @@ _END_OF_MATCH_DATE = Match.kickoff - Match.time.cast(Interval) + timedelta(days=
 _VIEW_FILTERS = {
     MatchView.UPCOMING: or_(
         Match.state.in_(UPCOMING_STATES),
-        and_(Match.state == MatchState.CANCELLED, bindparam("now") < _END_OF_MATCH_DATE),
+        and_(Match.cancelled_by_side.is_not(None), bindparam("now") < _END_OF_MATCH_DATE),
     ),
     MatchView.AWAITING_CONFIRMATION: Match.state.in_(AWAITING_CONFIRMATION_STATES),
     MatchView.HISTORY: Match.state == MatchState.CONFIRMED,
