@@ -1,8 +1,10 @@
 from datetime import timedelta
 
+import pytest
+
 from tests.factories.coaches import create_coach, insert_block
 from tests.factories.matches import create_match, get_match, insert_match
-from tests.factories.teams import build_team_body, create_team
+from tests.factories.teams import create_team, update_team
 from tests.harness import START_TIME, get_error
 
 LAST_WEEK = START_TIME - timedelta(weeks=1)
@@ -46,14 +48,23 @@ def test_only_own_players_have_names(api):
     assert list_players(detail["awayPlayers"]) == [(10, "Jade")]
 
 
-def test_match_keeps_the_name_and_category_it_was_played_under(api):
-    match = create_match(api, score=(1, 0))
+@pytest.mark.parametrize("options", [{"score": (1, 0)}, {"kickoff": LAST_WEEK}])
+def test_played_match_keeps_its_team_name_and_category(api, options):
+    match = create_match(api, **options)
 
-    body = build_team_body(name="U14 A", category="U14")
-    match.home_coach.put(f"/teams/{match.home_team['id']}", json=body).raise_for_status()
+    update_team(match.home_coach, match.home_team, name="U14 A", category="U14").raise_for_status()
 
     team = get_match(match.home_coach, match.id)["homeTeam"]
     assert (team["name"], team["category"]) == ("U13 A", "U13")
+
+
+def test_future_match_follows_team_name_and_category(api):
+    match = create_match(api)
+
+    update_team(match.home_coach, match.home_team, name="U14 A", category="U14")
+
+    team = get_match(match.away_coach, match.id)["homeTeam"]
+    assert (team["name"], team["category"]) == ("U14 A", "U14")
 
 
 def test_last_meeting_is_the_latest_confirmed_match_on_either_ground(api):

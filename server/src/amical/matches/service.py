@@ -5,13 +5,14 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from amical.matches.access import lock_own_match
+from amical.matches.access import build_team_filter, lock_matches, lock_own_match
 from amical.matches.models import Match, MatchState, MatchTeam, Side, SourceType
 from amical.matches.schedule import Schedule
 from amical.matches.transitions import build_state_error
 from amical.matches.updates import notify_opponent, publish_match_update
 from amical.notifications.models import NotificationKind
 from amical.teams.models import Team
+from amical.teams.schemas import TeamSummary
 
 
 def build_match(
@@ -35,11 +36,8 @@ def build_match(
                 side=side,
                 team_id=team.id,
                 coach_id=team.coach_id,
-                club=team.club,
-                name=team.name,
-                category=team.category,
-                kit_color=team.kit_color,
                 kickoff=schedule.kickoff,
+                **_build_team_snapshot(team),
             )
             for side, team in ((Side.HOME, home_team), (Side.AWAY, away_team))
         ],
@@ -71,6 +69,21 @@ async def create_match(
     return match
 
 
+async def refresh_team_snapshots(session: AsyncSession, team: TeamSummary, now: datetime) -> None:
+    """Copy `team` to its matches that are still to be played."""
+    for match in await lock_matches(
+        session,
+        build_team_filter(team.id),
+        Match.state == MatchState.SCHEDULED,
+        Match.kickoff > now,
+    ):
+        match_team = match.get_own_team(team.coach_id)
+        for field_name, value in _build_team_snapshot(team).items():
+            setattr(match_team, field_name, value)
+        if session.is_modified(match_team):
+            await publish_match_update(session, match)
+
+
 async def cancel_own_match(
     session: AsyncSession, coach_id: UUID, match_id: UUID, reason: str, now: datetime
 ) -> None:
@@ -96,3 +109,12 @@ async def cancel_match(
     match.cancellation_reason = reason
     await publish_match_update(session, match)
     await notify_opponent(session, NotificationKind.MATCH_CANCELLED, match, own_team, now)
+
+
+def _build_team_snapshot(team: Team | TeamSummary) -> dict[str, object]:
+    return {
+        "club": team.club,
+        "name": team.name,
+        "category": team.category,
+        "kit_color": team.kit_color,
+    }

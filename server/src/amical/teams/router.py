@@ -4,6 +4,7 @@ from amical.account.teams import check_sport_change
 from amical.auth.dependencies import CurrentCoachId
 from amical.core.dependencies import Now, PathId, Session
 from amical.core.pagination import Page
+from amical.matches.service import refresh_team_snapshots
 from amical.search.profile_changes import record_profile_change
 from amical.teams import service
 from amical.teams.models import Team
@@ -33,4 +34,6 @@ async def update_team(
 ) -> OwnTeam:
     await check_sport_change(session, coach_id, Team.id == team_id, body.sport, now)
     await record_profile_change(session, coach_id, now)
-    return await service.update_team(session, coach_id, team_id, body)
+    team = await service.update_team(session, coach_id, team_id, body)
+    await refresh_team_snapshots(session, team, now)
+    return team
