@@ -105,3 +105,10 @@ def test_player_id_of_other_team_leaves_that_player_unchanged(api):
     create_team(create_coach(api), players=[team["players"][0] | {"name": "Renamed"}])
 
     assert owner.list_items("/me/teams") == [team]
+
+
+def test_unchanged_players_sent_without_ids_keep_their_ids(api):
+    coach = create_coach(api)
+    team = create_team(coach, players=PLAYERS)
+
+    assert update_team(coach, team, players=PLAYERS).json()["players"] == team["players"]

@@ -111,11 +111,16 @@ def _check_unique_numbers(players: list[PlayerInput]) -> None:
 
 
 def _merge_players(stored_players: list[Player], inputs: list[PlayerInput]) -> list[Player]:
-    """Return the players of `inputs`, reusing stored rows so that their goals stay attached."""
+    """Return the players of `inputs`, reusing stored rows so that their goals stay attached.
+
+    An input without an id is the stored player who has the same name and number, if any.
+    """
     stored_by_id: dict[UUID | None, Player] = {player.id: player for player in stored_players}
+    stored_ids = {(player.name, player.number): player.id for player in stored_players}
     players = []
     for player_input in sorted(inputs, key=lambda item: item.number):
-        player = stored_by_id.pop(player_input.id, None) or Player()
+        player_id = player_input.id or stored_ids.get((player_input.name, player_input.number))
+        player = stored_by_id.pop(player_id, None) or Player()
         player.name = player_input.name
         player.number = player_input.number
         players.append(player)
