@@ -157,3 +157,12 @@ def test_opponents_can_delete_their_accounts_concurrently(api):
     )
 
     assert [response.status_code for response in responses] == [204, 204]
+
+
+def test_offers_of_deleted_coach_leave_opponent_inbox(api):
+    scenario = create_full_account(api)
+
+    delete_account(scenario.coach)
+
+    offer_kinds = {"announcement_posted", "interest_received", "challenge_received"}
+    assert offer_kinds.isdisjoint(list_notification_kinds(scenario.opponent))

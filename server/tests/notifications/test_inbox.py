@@ -148,3 +148,13 @@ def test_notification_is_pruned_after_retention(api, day_count, expected_count):
     api.run_cron_jobs()
 
     assert len(list_notifications(coach)) == expected_count
+
+
+@pytest.mark.parametrize("kind", ["announcement_posted", "interest_received", "challenge_received"])
+def test_block_hides_notification_about_open_item_of_blocked_coach(api, kind):
+    coach, actor = create_correspondents(api)
+    notify_coach(coach, actor, kind)
+
+    insert_block(coach, actor)
+
+    assert list_notifications(coach) == []

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, or_, select, tuple_, update
+from sqlalchemy import delete, select, tuple_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amical.account.errors import WrongPasswordError
@@ -18,7 +18,7 @@ from amical.matches.access import build_coach_filter, lock_matches
 from amical.matches.models import UNCONFIRMED_STATES, Goal, Match, MatchTeam
 from amical.matches.service import cancel_match
 from amical.moderation.open_items import cancel_open_items, lock_coach_for_cancellation
-from amical.notifications.models import Notification, NotificationKind
+from amical.notifications.models import ACTOR_DEPENDENT_KINDS, Notification
 from amical.outbox.models import OutboxJob
 
 
@@ -68,9 +68,6 @@ async def _erase_from_matches(session: AsyncSession, coach_id: UUID) -> None:
 
 
 async def _erase_from_notifications(session: AsyncSession, coach_id: UUID) -> None:
-    is_obsolete = or_(
-        Notification.subject_id == coach_id,
-        Notification.kind == NotificationKind.ANNOUNCEMENT_POSTED,
-    )
+    is_obsolete = Notification.kind.in_(ACTOR_DEPENDENT_KINDS)
     await session.execute(delete(Notification).filter_by(actor_id=coach_id).where(is_obsolete))
     await session.execute(update(Notification).filter_by(actor_id=coach_id).values(actor_name=None))

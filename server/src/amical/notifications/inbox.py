@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, func, select, tuple_, update
+from sqlalchemy import ColumnElement, and_, bindparam, case, func, select, tuple_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amical.coaches.models import Coach
@@ -11,14 +11,14 @@ from amical.coaches.visibility import build_unblocked_filter
 from amical.core.columns import fetch_rows
 from amical.core.errors import NotFoundError
 from amical.core.pagination import LATEST_INSTANT, Page, PageRequest
-from amical.notifications.models import Notification
+from amical.notifications.models import ACTOR_DEPENDENT_KINDS, Notification
 from amical.notifications.rendering import IS_RECIPIENT, RENDERED_COLUMNS, render_notification
 from amical.notifications.schemas import InboxNotification, UnreadNotificationCount
 
+_BLOCKABLE_ACTOR_ID = case((Notification.kind.in_(ACTOR_DEPENDENT_KINDS), Notification.actor_id))
 _IS_IN_INBOX = and_(
     Notification.recipient_id == bindparam("coach_id"),
-    # Hides what opens a blocked coach, and keeps the cancellations that the block caused.
-    build_unblocked_filter(bindparam("coach_id"), Notification.subject_id),
+    build_unblocked_filter(bindparam("coach_id"), _BLOCKABLE_ACTOR_ID),
 )
 
 _SELECT_PAGE = (

@@ -37,6 +37,16 @@ class NotificationKind(StrEnum):
     RESULT_CONFIRMED = auto()
 
 
+# These open a profile, a thread or an offer of the actor, which a block or a deletion removes.
+ACTOR_DEPENDENT_KINDS = [
+    NotificationKind.COACH_JOINED,
+    NotificationKind.ALERT_MATCHED,
+    NotificationKind.MESSAGE_RECEIVED,
+    NotificationKind.ANNOUNCEMENT_POSTED,
+    NotificationKind.INTEREST_RECEIVED,
+    NotificationKind.CHALLENGE_RECEIVED,
+    NotificationKind.RESCHEDULE_PROPOSED,
+]
 IS_UNREAD_MESSAGE = text("kind = 'message_received' AND read_at IS NULL")
 
 
