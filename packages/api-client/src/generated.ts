@@ -1062,6 +1062,7 @@ export type CoachUpdate = {
   lastName?: string | null;
   region?: Region | null;
   language?: Language | null;
+  pushToken?: string | null;
   notifyNewCoach?: boolean | null;
   notifyNewMatch?: boolean | null;
   notifyByMail?: boolean | null;

@@ -126,6 +126,7 @@ export const fieldLimits = {
   CoachUpdate: {
     firstName: { maxLength: 80, minLength: 1 },
     lastName: { maxLength: 80, minLength: 1 },
+    pushToken: { maxLength: 1024, minLength: 1 },
   },
   Credentials: { password: { maxLength: 128 } },
   LineupInput: { playerIds: { maxItems: 99 } },

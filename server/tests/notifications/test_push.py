@@ -94,3 +94,12 @@ def test_mail_retry_sends_no_second_push(api):
     api.clock.advance(minutes=10)
 
     assert (len(api.list_mails(coach.email)), len(list_pushes(api))) == (1, 1)
+
+
+def test_coach_update_registers_push_token(api):
+    previous_coach, coach = create_coach(api, push_token=PUSH_TOKEN), create_coach(api)
+
+    coach.patch("/me", json={"pushToken": PUSH_TOKEN})
+    notify_coach(coach, previous_coach)
+
+    assert [sent.push_token for sent in list_pushes(api)] == [PUSH_TOKEN]

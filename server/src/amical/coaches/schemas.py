@@ -1,9 +1,17 @@
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
+from pydantic import StringConstraints
+
 from amical.core.localization import Language
-from amical.core.schemas import Name, RequestModel, ResponseModel
+from amical.core.schemas import SINGLE_LINE, Name, RequestModel, ResponseModel
 from amical.places.regions import Region
+
+# Printable ASCII within this length fits an entry of the column's unique B-tree index.
+PushToken = Annotated[
+    str, StringConstraints(min_length=1, max_length=1024, pattern=r"^[!-~]+$"), SINGLE_LINE
+]
 
 
 class CoachSummary(ResponseModel):
@@ -32,6 +40,7 @@ class CoachUpdate(RequestModel):
     last_name: Name | None = None
     region: Region | None = None
     language: Language | None = None
+    push_token: PushToken | None = None
     notify_new_coach: bool | None = None
     notify_new_match: bool | None = None
     notify_by_mail: bool | None = None

@@ -33,7 +33,7 @@ async def get_own_coach(session: AsyncSession, coach_id: UUID) -> OwnCoach:
 async def update_own_coach(session: AsyncSession, coach_id: UUID, body: CoachUpdate) -> OwnCoach:
     coach = await lock_coach(session, coach_id)
     coach.set_name(body.first_name or coach.first_name, body.last_name or coach.last_name)
-    changes = body.model_dump(exclude={"first_name", "last_name"}, exclude_none=True)
+    changes = body.model_dump(exclude={"first_name", "last_name", "push_token"}, exclude_none=True)
     for field_name, value in changes.items():
         setattr(coach, field_name, value)
     return OwnCoach.model_validate(coach)

@@ -1,16 +1,11 @@
 from datetime import datetime
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import Field
 
-from amical.core.schemas import SINGLE_LINE, RequestModel, ResponseModel
+from amical.coaches.schemas import PushToken
+from amical.core.schemas import RequestModel, ResponseModel
 from amical.notifications.models import NotificationKind
-
-# Printable ASCII within this length fits an entry of the column's unique B-tree index.
-PushToken = Annotated[
-    str, StringConstraints(min_length=1, max_length=1024, pattern=r"^[!-~]+$"), SINGLE_LINE
-]
 
 
 class PushTokenRegistration(RequestModel):
