@@ -1,11 +1,21 @@
 import re
+from uuid import UUID
 
 import pytest
 
 LEGAL_PATHS = ["/terms", "/privacy"]
+PAGE_PATHS = [
+    "/",
+    "/auth/reset-password",
+    "/auth/verify",
+    "/delete-account",
+    f"/a/{UUID(int=1)}",
+    f"/open/match_scheduled/{UUID(int=1)}",
+    *LEGAL_PATHS,
+]
 
 
-@pytest.mark.parametrize("path", ["/", "/delete-account", *LEGAL_PATHS])
+@pytest.mark.parametrize("path", PAGE_PATHS)
 @pytest.mark.parametrize(
     ("query", "accept_language", "expected_language"),
     [

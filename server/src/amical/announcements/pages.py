@@ -5,8 +5,7 @@ from fastapi.responses import HTMLResponse
 
 from amical.announcements import service, texts
 from amical.announcements.detail import SHARE_PATH
-from amical.core.dependencies import Context, Now, PathId, Session
-from amical.core.localization import Language
+from amical.core.dependencies import Context, Now, PageLanguage, PathId, Session
 from amical.core.templates import render_page
 
 router = APIRouter(include_in_schema=False)
@@ -14,11 +13,7 @@ router = APIRouter(include_in_schema=False)
 
 @router.api_route(SHARE_PATH, methods=["GET", "HEAD"])
 async def show_shared_announcement_page(
-    announcement_id: PathId,
-    session: Session,
-    context: Context,
-    now: Now,
-    language: Language = Language.FR,
+    announcement_id: PathId, session: Session, context: Context, now: Now, language: PageLanguage
 ) -> HTMLResponse:
     is_open = await service.is_announcement_open(session, announcement_id, now)
     return render_page(

@@ -14,7 +14,7 @@ from amical.auth.errors import InvalidLinkError
 from amical.auth.link_tokens import get_link_token
 from amical.auth.models import LinkPurpose
 from amical.auth.schemas import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, PasswordReset
-from amical.core.dependencies import Context, Session
+from amical.core.dependencies import Context, PageLanguage, Session
 from amical.core.localization import Language, LocalizedText
 from amical.core.templates import render_page
 
@@ -24,13 +24,13 @@ FormText = Annotated[str, Form()]
 
 
 @router.api_route("/verify", methods=["GET", "HEAD"])
-async def show_verification_page(token: str = "", language: Language = Language.FR) -> HTMLResponse:
+async def show_verification_page(language: PageLanguage, token: str = "") -> HTMLResponse:
     return render_page("auth/verify.html", language, texts=texts, token=token)
 
 
 @router.post("/verify/submit")
 async def submit_verification_page(
-    session: Session, context: Context, token: FormText = "", language: Language = Language.FR
+    session: Session, context: Context, language: PageLanguage, token: FormText = ""
 ) -> HTMLResponse:
     try:
         await service.verify_email(session, context, token)
@@ -41,7 +41,7 @@ async def submit_verification_page(
 
 @router.api_route("/reset-password", methods=["GET", "HEAD"])
 async def show_reset_page(
-    session: Session, context: Context, token: str = "", language: Language = Language.FR
+    session: Session, context: Context, language: PageLanguage, token: str = ""
 ) -> HTMLResponse:
     try:
         await get_link_token(session, context, LinkPurpose.PASSWORD_RESET, token)
@@ -54,9 +54,9 @@ async def show_reset_page(
 async def submit_reset_page(
     session: Session,
     context: Context,
+    language: PageLanguage,
     token: FormText = "",
     password: FormText = "",
-    language: Language = Language.FR,
 ) -> HTMLResponse:
     try:
         body = PasswordReset(token=token, password=password)

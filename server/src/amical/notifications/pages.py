@@ -4,8 +4,7 @@ from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 
 from amical.auth.texts import OPEN_APP
-from amical.core.dependencies import PathId
-from amical.core.localization import Language
+from amical.core.dependencies import PageLanguage, PathId
 from amical.core.templates import render_page
 from amical.notifications import texts
 from amical.notifications.models import NotificationKind
@@ -15,7 +14,7 @@ router = APIRouter(include_in_schema=False)
 
 @router.api_route("/open/{kind}/{id}", methods=["GET", "HEAD"])
 async def show_notification_page(
-    kind: NotificationKind, subject_id: PathId, language: Language = Language.FR
+    kind: NotificationKind, subject_id: PathId, language: PageLanguage
 ) -> HTMLResponse:
     template = texts.TEMPLATES[kind]
     return render_page(
