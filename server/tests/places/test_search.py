@@ -31,6 +31,7 @@ def test_case_accents_and_punctuation_are_ignored(query):
     ("query", "expected"),
     [
         ("st etienne", "Saint-Étienne"),
+        ("Clermont-Fd", "Clermont-Ferrand"),
         ("Ste Maxime", "Sainte-Maxime"),
         ("Ivry s/ Seine", "Ivry-sur-Seine"),
         ("Aulnay s/Bois", "Aulnay-sous-Bois"),
@@ -45,6 +46,8 @@ def test_abbreviations_are_expanded(query, expected):
     [
         ("PARIS 15", "Paris 15e"),
         ("paris15", "Paris 15e"),
+        ("Paris XV", "Paris 15e"),
+        ("paris xviiième", "Paris 18e"),
         ("Paris (15ème)", "Paris 15e"),
         ("75015 Paris", "Paris 15e"),
         ("Lyon 3e", "Lyon 3e"),

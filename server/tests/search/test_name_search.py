@@ -129,3 +129,19 @@ def test_exact_name_is_found_beyond_limit_of_nearer_prefix_matches(api):
     exact = create_coach_with_team(api, "Sophie", "Martin", ground=VILLEURBANNE)
 
     assert search_coach_ids(create_coach_with_team(api), "teams", query="martin")[0] == exact.id
+
+
+@pytest.mark.parametrize(
+    ("query", "club", "other_club"),
+    [
+        ("st denis", "US Saint-Denis", "St-Denis FC"),
+        ("saint denis", "US St-Denis", "Saint-Denis FC"),
+        ("as bastia", "A.S. Bastia", "ASPTT Bastia"),
+        ("F.C. Vincennes", "FC Vincennes", "Futsal Club Vincennes"),
+    ],
+)
+def test_abbreviation_matches_beside_club_spelled_as_query(api, query, club, other_club):
+    coach = create_coach_with_team(api, club=club)
+    create_coach_with_team(api, club=other_club)
+
+    assert coach.id in search_coach_ids(create_coach(api), query=query)

@@ -10,26 +10,30 @@ from amical.core.text import normalize_search_text
 TRIGRAM_OPERATOR_CLASS = "gist_trgm_ops(siglen=512)"
 
 _APOSTROPHES = re.compile("['`\u00b4\u02bc\u2018\u2019]")
+# The inner dots of "A.S.M.".
+_ACRONYM_DOTS = re.compile(r"(?<=\b\w)\.(?=\w\b)")
+_SYNONYMS = {"st": "saint", "saint": "st", "ste": "sainte", "sainte": "ste"}
 
 
 def normalize_name(name: str) -> str:
     """Return `name` normalized for search. An apostrophe joins words and a hyphen splits them."""
-    return normalize_search_text(_APOSTROPHES.sub("", name))
+    return normalize_search_text(_APOSTROPHES.sub("", _ACRONYM_DOTS.sub("", name)))
 
 
 def build_search_text(name: str) -> str:
-    """Return the normalized `name`, then the other spellings of its compound words.
+    """Return the normalized `name`, then the other spellings of its words.
 
     "Jean-Luc N’Diaye" gives " jean luc ndiaye jeanluc n diaye ". Every word has a space on both
     sides, for LIKE patterns.
     """
-    search_text = normalize_name(name)
+    search_text = f" {normalize_name(name)} "
     for word in name.split():
         parts = normalize_search_text(word).split()
-        for spelling in (" ".join(parts), "".join(parts)):
-            if spelling not in search_text:
-                search_text += f" {spelling}"
-    return f" {search_text} "
+        synonyms = [_SYNONYMS[part] for part in parts if part in _SYNONYMS]
+        for spelling in (" ".join(parts), "".join(parts), *synonyms):
+            if spelling and f" {spelling} " not in search_text:
+                search_text += f"{spelling} "
+    return search_text
 
 
 def build_word_array(text: SQLColumnExpression[str]) -> ColumnElement[list[str]]:

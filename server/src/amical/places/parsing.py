@@ -6,7 +6,14 @@ from dataclasses import dataclass
 
 from amical.core.text import normalize_search_text
 
-_ABBREVIATIONS = {"st": "saint", "ste": "sainte", "s/": "sur", "ss": "sous", "mt": "mont"}
+_ABBREVIATIONS = {
+    "st": "saint",
+    "ste": "sainte",
+    "s/": "sur",
+    "ss": "sous",
+    "mt": "mont",
+    "fd": "ferrand",
+}
 # "BP 40123" and "CS 40123" are post office boxes.
 _POSTCODE = re.compile(
     r"(?:\bF-)?(?<!\d)(?<!\bBP)(?<!\bCS)(?<!\bBP )(?<!\bCS )(\d\d) ?(\d{3})(?!\d)", re.IGNORECASE
@@ -14,6 +21,13 @@ _POSTCODE = re.compile(
 _CEDEX = re.compile(r"\bc[eé]dex(?: ?\d\d?)?\b", re.IGNORECASE)
 # The lookbehind keeps "Fort-de-France", "Tremblay-en-France" and "Stade de France" whole.
 _COUNTRY_SUFFIX = re.compile(r"(?<!\b(?:de|en)[ -])\bfrance\W*$", re.IGNORECASE)
+_ROMAN_NUMERALS = [
+    *("I", "II", "III", "IV", "V", "VI", "VII", "VIII", "IX", "X"),
+    *("XI", "XII", "XIII", "XIV", "XV", "XVI", "XVII", "XVIII", "XIX", "XX"),
+]
+_ROMAN_ARRONDISSEMENT = re.compile(
+    rf"(?<=\bparis )((?a:{'|'.join(_ROMAN_NUMERALS)}))(?:er|[eè]me|e)?\b", re.IGNORECASE
+)
 _TOKEN = re.compile(
     r"(?P<ordinal>\d\d?) ?(?:er|i?[eè]me|[eè]|(?=arr))(?: ?arr(?:ond[a-z]*|dt|t)?)?\b"
     r"|\b2[ab]\b|\d+|\bs/|[^\W\d_]+",
@@ -47,7 +61,7 @@ class ParsedQuery:
 
 
 def parse_query(query: str) -> ParsedQuery:
-    text = _sanitize_text(query)
+    text = _ROMAN_ARRONDISSEMENT.sub(_convert_roman_ordinal, _sanitize_text(query))
     postcodes = ["".join(groups) for groups in _POSTCODE.findall(text)]
     for pattern in (_POSTCODE, _CEDEX, _COUNTRY_SUFFIX):
         text = pattern.sub(",", text)
@@ -77,6 +91,10 @@ def _sanitize_text(query: str) -> str:
     text = ", ".join(unicodedata.normalize("NFKC", query).splitlines())
     printable_text = "".join(character if character.isprintable() else " " for character in text)
     return " ".join(printable_text.split())
+
+
+def _convert_roman_ordinal(match: re.Match[str]) -> str:
+    return f"{_ROMAN_NUMERALS.index(match[1].upper()) + 1}e"
 
 
 def _normalize_word(word: str) -> str:
