@@ -5,6 +5,7 @@ import asyncio
 import logging
 import signal
 import sys
+from datetime import UTC, datetime
 
 import uvicorn
 from sqlalchemy.exc import OperationalError
@@ -19,7 +20,7 @@ from dev.settings import API_PORT, DATABASE_URL, create_dev_settings
 
 def run_dev_server(database_url: str, host: str) -> None:
     settings = create_dev_settings(database_url)
-    asyncio.run(seed_database(database_url))
+    asyncio.run(seed_database(database_url, datetime.now(UTC)))
     print(f"Test logins: {', '.join(TEST_LOGIN_EMAILS)} (password: {TEST_PASSWORD})", flush=True)
     logging.basicConfig(level=logging.INFO, format="%(levelname)s %(name)s: %(message)s")
     uvicorn.run(

@@ -29,6 +29,10 @@ class ManualClock:
         self.current_time += timedelta(microseconds=1)
         return self.current_time
 
+    def set_system_time(self):
+        """Agree with the production processes and commands, which read the system clock."""
+        self.current_time = datetime.now(UTC)
+
     def advance(self, **duration):
         self.current_time += timedelta(**duration)
 

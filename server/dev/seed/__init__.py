@@ -1,6 +1,6 @@
 """Fictional data that fills every screen. Dates are relative to the time of seeding."""
 
-from datetime import UTC, datetime
+from datetime import datetime
 
 from sqlalchemy import delete, select
 
@@ -16,10 +16,9 @@ from dev.seed.moderation import seed_blocks
 from dev.seed.notifications import seed_notifications
 
 
-async def seed_database(database_url: str) -> None:
+async def seed_database(database_url: str, now: datetime) -> None:
     """Load the seed data, unless the database already has a coach."""
     database = Database(database_url)
-    now = datetime.now(UTC)
     async with database.begin_transaction() as session:
         if await session.scalar(select(Coach.id).limit(1)) is None:
             teams = await seed_coaches(session, now)

@@ -31,7 +31,7 @@ ALERTS = {
 # State of a match -> (kind, age) of the notification about the latest match in that state
 MATCH_NOTIFICATIONS = {
     MatchState.ENDED: (NotificationKind.RESULT_REQUESTED, timedelta(hours=4)),
-    MatchState.CONFIRMED: (NotificationKind.RESULT_CONFIRMED, timedelta(days=2)),
+    MatchState.CONFIRMED: (NotificationKind.RESULT_CONFIRMED, timedelta(days=1)),
 }
 
 MAX_UNREAD_AGE = timedelta(hours=6)

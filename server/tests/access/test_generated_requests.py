@@ -23,8 +23,6 @@ def test_generated_request_gets_no_server_error(running_api, scenario, target_id
     @settings(
         max_examples=15,
         phases=[Phase.generate],
-        database=None,
-        deadline=None,
         suppress_health_check=list(HealthCheck),
     )
     @given(case=operation.as_strategy())

@@ -1,5 +1,3 @@
-from datetime import UTC, datetime
-
 import pytest
 
 from dev.processes import ApiProcess
@@ -7,8 +5,7 @@ from dev.processes import ApiProcess
 
 @pytest.fixture
 def api(api):
-    """Prepares and inspects data, on the system time that the API processes use."""
-    api.clock.current_time = datetime.now(UTC)
+    api.clock.set_system_time()
     return api
 
 

@@ -31,6 +31,8 @@ def test_event_reaches_socket_of_another_process(api, shared_process, temporary_
 
 def test_processes_share_message_rate_limit(api, shared_process, temporary_process):
     karim, sophie = create_correspondents(api)
+    # The window must not expire while the processes start.
+    api.clock.advance(hours=1)
     record_sent_messages(karim, message_count=119)
     with (
         connect_socket(shared_process, karim) as first_connection,

@@ -52,7 +52,7 @@ def test_any_command_order_keeps_score_and_clock_consistent(api):
     fixture = create_match(api)
 
     @seed(2027)
-    @settings(max_examples=10, deadline=None, database=None)
+    @settings(max_examples=10)
     @given(st.lists(STEPS, min_size=10, max_size=20))
     def check_invariants(steps):
         states = list_match_states(api, fixture, steps)

@@ -22,7 +22,7 @@ def test_coordinates_of_each_commune_resolve_to_it():
         assert find_nearest_commune(commune.lat, commune.lng) is commune
 
 
-@settings(max_examples=20, deadline=None)
+@settings(max_examples=20)
 @given(lat=st.floats(42, 51), lng=st.floats(-5, 8))
 def test_nearest_commune_equals_linear_scan(lat, lng):
     def compute_commune_distance(commune):

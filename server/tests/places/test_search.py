@@ -1,5 +1,5 @@
 import pytest
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from amical.places.communes import load_communes
@@ -188,7 +188,6 @@ def test_query_without_commune_has_no_results(query):
     assert search_places(query, None) == []
 
 
-@settings(deadline=None)
 @given(st.lists(st.text() | st.sampled_from(["Paris", "de", "la", "15e", ",", "(93)", "93100"])))
 def test_arbitrary_text_gives_storable_addresses(fragments):
     for result in search_places(" ".join(fragments)[:200], None):

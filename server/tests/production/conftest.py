@@ -1,6 +1,5 @@
 import ssl
 from contextlib import ExitStack
-from datetime import UTC, datetime
 from uuid import uuid4
 
 import httpx2
@@ -10,6 +9,12 @@ from pydantic import SecretStr
 
 from dev.processes import ApiProcess, LoggedProcess, build_environment, find_free_port
 from tests.production.servers import SmtpServer
+
+
+@pytest.fixture
+def api(api):
+    api.clock.set_system_time()
+    return api
 
 
 @pytest.fixture
@@ -61,9 +66,8 @@ def start_process(tmp_path):
 
 @pytest.fixture
 def api_process(api, environment, tmp_path, monkeypatch):
-    # `api` prepares data and runs jobs for the process, so it takes the same time and secret key.
+    # `api` prepares data and runs jobs for the process, so it takes the same secret key.
     monkeypatch.setattr(api.context.settings, "secret_key", SecretStr(environment["SECRET_KEY"]))
-    api.clock.current_time = datetime.now(UTC)
     with ApiProcess(environment["DATABASE_URL"], tmp_path) as process:
         process.wait_for_startup()
         yield process

@@ -88,6 +88,7 @@ def test_mail_is_sent_after_database_outage(smtp_server, start_redis, start_work
 
         prepare_database(database_url)
         with ApiClient(database_url) as api:
+            api.clock.set_system_time()
             register_coach(api)
 
         assert smtp_server.wait_for_message()["To"] == EMAIL
