@@ -9,6 +9,7 @@ from fastapi.staticfiles import StaticFiles
 
 from amical.account.pages import router as account_pages_router
 from amical.account.router import router as account_router
+from amical.announcements.pages import router as announcements_pages_router
 from amical.announcements.router import router as announcements_router
 from amical.auth.pages import router as auth_pages_router
 from amical.auth.router import router as auth_router
@@ -23,6 +24,7 @@ from amical.core.settings import Settings
 from amical.matches.router import router as matches_router
 from amical.messages.router import router as messages_router
 from amical.moderation.router import router as moderation_router
+from amical.notifications.pages import router as notifications_pages_router
 from amical.notifications.router import router as notifications_router
 from amical.places.router import router as places_router
 from amical.realtime.router import router as realtime_router
@@ -39,9 +41,11 @@ ROUTERS = [
     places_router,
     teams_router,
     notifications_router,
+    notifications_pages_router,
     messages_router,
     matches_router,
     announcements_router,
+    announcements_pages_router,
     challenges_router,
     statistics_router,
     search_router,

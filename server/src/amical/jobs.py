@@ -14,7 +14,6 @@ from amical.search import jobs as search_jobs
 JOB_HANDLERS: dict[str, JobHandler] = {
     **auth_jobs.JOB_HANDLERS,
     **notifications_jobs.JOB_HANDLERS,
-    **matches_jobs.JOB_HANDLERS,
     **search_jobs.JOB_HANDLERS,
     **moderation_jobs.JOB_HANDLERS,
     **account_jobs.JOB_HANDLERS,
@@ -26,7 +25,6 @@ CRON_JOBS: list[CronJob] = [
     *auth_jobs.CRON_JOBS,
     *notifications_jobs.CRON_JOBS,
     *matches_jobs.CRON_JOBS,
-    *search_jobs.CRON_JOBS,
     *moderation_jobs.CRON_JOBS,
 ]
 

@@ -10,7 +10,7 @@ from tests.factories.announcements import (
     create_pending_interest,
 )
 from tests.factories.coaches import create_coach, insert_block
-from tests.factories.teams import VILLEURBANNE, VINCENNES, build_team_body, create_team
+from tests.factories.teams import VILLEURBANNE, VINCENNES, create_team, update_team
 from tests.harness import get_field_errors
 
 
@@ -108,7 +108,7 @@ def test_team_filter_follows_a_category_change_of_the_poster(api, viewer):
     poster, team = create_opponent(api, category="U12")
     announcement = create_announcement(poster, team)
 
-    poster.put(f"/teams/{team['id']}", json=build_team_body(category="U13")).raise_for_status()
+    update_team(poster, team, category="U13").raise_for_status()
 
     assert list_feed_values(viewer, teamId=create_team(viewer)["id"]) == [announcement["id"]]
 

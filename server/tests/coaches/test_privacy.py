@@ -4,9 +4,9 @@ import re
 
 from tests.factories.announcements import create_announcement, create_interest
 from tests.factories.challenges import create_challenge
-from tests.factories.matches import HOME_PLAYERS, create_live_match, insert_match
+from tests.factories.matches import HOME_PLAYERS, add_home_goal, create_live_match, insert_match
 from tests.factories.messages import send_message
-from tests.factories.sockets import open_socket, send_command
+from tests.factories.sockets import open_socket
 
 PUSH_TOKEN = "private-push-token"
 
@@ -47,18 +47,6 @@ def list_private_fields(operation, schemas):
     return set(filter(PRIVATE_FIELD_PATTERN.search, fields)) - MASKED_FIELDS
 
 
-def add_home_goal(match):
-    scorer_id = match.home_team["players"][0]["id"]
-    reply = send_command(
-        match.home_coach,
-        "goal.add",
-        matchId=match.id,
-        teamId=match.home_team["id"],
-        playerId=scorer_id,
-    )
-    assert reply["type"] == "command.accepted", reply
-
-
 def create_shared_items(api, match):
     """Connect the coaches of `match` through every feature, and return the ids of the items."""
     owner, viewer = match.home_coach, match.away_coach
@@ -67,13 +55,11 @@ def create_shared_items(api, match):
     send_message(owner, viewer)
     viewer_announcement = create_announcement(viewer, match.away_team)
     return [
-        *(
-            owner.id,
-            match.id,
-            match.home_team["id"],
-            match.away_team["id"],
-            viewer_announcement["id"],
-        ),
+        owner.id,
+        match.id,
+        match.home_team["id"],
+        match.away_team["id"],
+        viewer_announcement["id"],
         insert_match(api, match.home_team, match.away_team, score=(1, 0)),
         create_interest(owner, viewer_announcement, match.home_team)["id"],
         create_announcement(owner, match.home_team)["id"],

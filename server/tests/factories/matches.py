@@ -88,3 +88,10 @@ def add_goal(coach, match, **fields):
     """Send `goal.add`, for the home team by default, and return the reply."""
     defaults = {"matchId": match.id, "teamId": match.home_team["id"]}
     return send_command(coach, "goal.add", **defaults | fields)
+
+
+def add_home_goal(match):
+    """Add a goal of the first home player, as the home coach, and return the acknowledgement."""
+    reply = add_goal(match.home_coach, match, playerId=match.home_team["players"][0]["id"])
+    assert reply["type"] == "command.accepted", reply
+    return reply

@@ -6,7 +6,7 @@ import pytest
 from tests.factories.coaches import create_coach
 from tests.factories.matches import add_goal, create_live_match, create_match, get_match
 from tests.factories.sockets import get_rejection, send_command
-from tests.factories.teams import build_team_body
+from tests.factories.teams import update_team
 from tests.harness import START_TIME, get_error
 
 
@@ -30,8 +30,7 @@ def add_goal_by_noah(match):
 
 
 def remove_home_players(match):
-    path = f"/teams/{match.home_team['id']}"
-    match.home_coach.put(path, json=build_team_body(players=[])).raise_for_status()
+    update_team(match.home_coach, match.home_team, players=[]).raise_for_status()
 
 
 def end_match(match):

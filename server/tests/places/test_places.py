@@ -1,9 +1,7 @@
 import pytest
-from sqlalchemy import update
 
-from amical.teams.models import Team
 from tests.factories.coaches import create_coach
-from tests.factories.teams import MONTREUIL, VILLEURBANNE, create_team
+from tests.factories.teams import MONTREUIL, VILLEURBANNE, archive_team, create_team
 from tests.harness import get_field_errors
 
 
@@ -47,8 +45,7 @@ def test_distance_ignores_archived_team(api):
     coach = create_coach(api)
     archived_team = create_team(coach, ground=VILLEURBANNE)
     create_team(coach, ground=MONTREUIL)
-    with api.begin_transaction() as session:
-        session.execute(update(Team).where(Team.id == archived_team["id"]).values(archived=True))
+    archive_team(coach, archived_team)
 
     assert search_first_place(coach, "93100")["distanceKm"] == pytest.approx(0, abs=1)
 

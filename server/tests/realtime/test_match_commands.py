@@ -1,16 +1,11 @@
 from tests.factories.matches import (
+    add_home_goal,
     create_ended_match,
     create_live_match,
     create_match,
     report_score,
 )
 from tests.factories.sockets import open_socket, send_command
-
-
-def add_home_goal(match):
-    scorer_id = match.home_team["players"][0]["id"]
-    fields = {"matchId": match.id, "teamId": match.home_team["id"], "playerId": scorer_id}
-    return send_command(match.home_coach, "goal.add", **fields)
 
 
 def test_clock_commands_are_acknowledged_with_resulting_state(api):

@@ -9,7 +9,7 @@ from tests.factories.notifications import (
     sign_up_coach,
 )
 from tests.factories.search import create_alert, create_coach_with_team
-from tests.factories.teams import build_team_body, create_team
+from tests.factories.teams import create_team, update_team
 
 for_each_target = pytest.mark.parametrize("target", ["coaches", "teams"])
 
@@ -21,7 +21,7 @@ def create_alert_owner(api, target="teams", **filters):
 
 
 def change_category(coach, team, category):
-    coach.put(f"/teams/{team['id']}", json=build_team_body(category=category)).raise_for_status()
+    update_team(coach, team, category=category).raise_for_status()
 
 
 def test_alert_notification_names_team_and_opens_its_coach(api):

@@ -2,7 +2,7 @@ import pytest
 
 from tests.factories.coaches import create_coach, insert_block
 from tests.factories.search import create_coach_with_team, search_coach_ids
-from tests.factories.teams import create_team
+from tests.factories.teams import archive_team, create_team
 
 for_each_target = pytest.mark.parametrize("target", ["coaches", "teams"])
 for_each_query = pytest.mark.parametrize("query", ["", "benali"])
@@ -72,6 +72,6 @@ def test_hidden_coaches_are_excluded(api, target, query):
 def test_archived_team_is_excluded(api, query):
     coach = create_coach(api)
 
-    coach.post(f"/teams/{create_team(coach)['id']}/archive").raise_for_status()
+    archive_team(coach, create_team(coach))
 
     assert search_coach_ids(create_coach(api), "teams", query=query) == []

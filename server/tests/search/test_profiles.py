@@ -6,7 +6,7 @@ import pytest
 from tests.factories.coaches import create_coach, insert_block
 from tests.factories.matches import create_match, insert_match
 from tests.factories.search import create_coach_with_team
-from tests.factories.teams import VINCENNES, create_team
+from tests.factories.teams import VINCENNES, archive_team, create_team
 from tests.harness import get_error
 
 
@@ -41,7 +41,7 @@ def test_profile_shows_distance_to_each_ground(api):
 
 def test_profile_excludes_archived_teams(api):
     coach = create_coach(api)
-    coach.post(f"/teams/{create_team(coach)['id']}/archive").raise_for_status()
+    archive_team(coach, create_team(coach))
 
     assert get_profile(create_coach(api), coach)["teams"] == []
 

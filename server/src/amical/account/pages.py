@@ -9,10 +9,9 @@ from pydantic import ValidationError
 from amical.account import texts
 from amical.account.deletion import delete_account
 from amical.account.errors import WrongPasswordError
-from amical.auth.pages import FormText
 from amical.auth.schemas import Credentials
 from amical.core.context import AppContext
-from amical.core.dependencies import ClientIpAddress, Context, PageLanguage
+from amical.core.dependencies import ClientIpAddress, Context, FormText, PageLanguage
 from amical.core.errors import RateLimitedError
 from amical.core.localization import Language
 from amical.core.templates import render_page

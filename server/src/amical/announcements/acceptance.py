@@ -11,7 +11,8 @@ from amical.announcements.notifications import notify_team_action
 from amical.matches.models import Match, Side, SourceType
 from amical.matches.pairing import check_pairing
 from amical.matches.schedule import Schedule
-from amical.matches.service import create_match
+from amical.matches.service import build_match
+from amical.matches.updates import publish_match_update
 from amical.notifications.models import NotificationKind
 from amical.teams.access import get_visible_team
 from amical.teams.models import Team
@@ -33,8 +34,7 @@ async def create_accepted_match(
     opponent = await get_visible_team(session, team.coach_id, opponent_id)
     check_pairing(team, opponent)
     home_team, away_team = (team, opponent) if side is Side.HOME else (opponent, team)
-    match = await create_match(
-        session,
+    match = build_match(
         home_team=home_team,
         away_team=away_team,
         schedule=schedule,
@@ -42,6 +42,9 @@ async def create_accepted_match(
         source_id=source_id,
         now=now,
     )
+    session.add(match)
+    await session.flush()
+    await publish_match_update(session, match)
     await notify_team_action(session, notification_kind, match, team, opponent.coach_id, now)
     return match
 

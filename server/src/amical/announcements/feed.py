@@ -22,7 +22,7 @@ from amical.announcements.schemas import AnnouncementCard
 from amical.coaches.models import Coach
 from amical.coaches.visibility import build_visible_coach_filter
 from amical.core.columns import fetch_items
-from amical.core.pagination import EARLIEST_INSTANT, LATEST_INSTANT, Page, PageRequest
+from amical.core.pagination import CURSOR, EARLIEST_INSTANT, LATEST_INSTANT, Page, PageRequest
 from amical.matches.schedule import MAX_DAYS_AHEAD
 from amical.places.distance import build_bounding_box_filter
 from amical.teams.models import Team
@@ -112,7 +112,6 @@ def _build_feed_statement(sort: AnnouncementSort, has_team: bool, has_radius: bo
 
 def _select_candidates(sort: AnnouncementSort) -> Select[UUID, UUID, datetime, datetime]:
     """Select the open announcements after the cursor, from the columns of the feed indexes."""
-    cursor = tuple_(bindparam("cursor_value"), bindparam("cursor_id"))
     statement = (
         select(
             Announcement.id, Announcement.coach_id, Announcement.kickoff, Announcement.created_at
@@ -125,9 +124,9 @@ def _select_candidates(sort: AnnouncementSort) -> Select[UUID, UUID, datetime, d
         .order_by(*_list_sort_columns(Announcement, sort))
     )
     if sort is AnnouncementSort.SOONEST:
-        return statement.where(tuple_(Announcement.kickoff, Announcement.id) > cursor)
+        return statement.where(tuple_(Announcement.kickoff, Announcement.id) > CURSOR)
     return statement.where(
-        tuple_(Announcement.created_at, Announcement.id) < cursor,
+        tuple_(Announcement.created_at, Announcement.id) < CURSOR,
         Announcement.created_at > bindparam("created_after"),
     )
 

@@ -24,18 +24,17 @@ from amical.core.columns import (
     nest_schema_columns,
     select_json,
 )
-from amical.core.pagination import EARLIEST_INSTANT, Page, PageRequest
+from amical.core.pagination import CURSOR, EARLIEST_INSTANT, Page, PageRequest
 from amical.teams.models import Team
 from amical.teams.schemas import TeamSummary
 
-_CURSOR = tuple_(bindparam("cursor_value"), bindparam("cursor_id"))
 _POSTING_TEAM = aliased(Team, name="posting_team")
 
 _SELECT_OWN_ANNOUNCEMENTS = (
     SELECT_CARDS.where(
         Announcement.coach_id == VIEWER_ID,
         IS_OPEN_ANNOUNCEMENT,
-        tuple_(Announcement.kickoff, Announcement.id) > _CURSOR,
+        tuple_(Announcement.kickoff, Announcement.id) > CURSOR,
     )
     .order_by(Announcement.kickoff, Announcement.id)
     .limit(bindparam("row_limit"))
@@ -59,7 +58,7 @@ _SELECT_OWN_INTERESTS = (
         Interest.status == InterestStatus.PENDING,
         IS_OPEN_ANNOUNCEMENT,
         build_visible_coach_filter(VIEWER_ID),
-        tuple_(Announcement.kickoff, Interest.id) > _CURSOR,
+        tuple_(Announcement.kickoff, Interest.id) > CURSOR,
     )
     .order_by(Announcement.kickoff, Interest.id)
     .limit(bindparam("row_limit"))

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from amical.announcements import feed, interests, own_lists, pages, service
+from amical.announcements import feed, interests, own_lists, service
 from amical.announcements.detail import get_announcement_detail
 from amical.announcements.feed import AnnouncementSort, FeedQuery
 from amical.announcements.schemas import (
@@ -24,7 +24,6 @@ from amical.matches.schemas import MatchDetail
 MAX_RADIUS_KM = 1000
 
 router = APIRouter(tags=["announcements"])
-router.include_router(pages.router)
 
 
 @router.get("/announcements")

@@ -3,9 +3,7 @@
 GET and HEAD consume no token, because mail scanners follow links.
 """
 
-from typing import Annotated
-
-from fastapi import APIRouter, Form
+from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 from pydantic import ValidationError
 
@@ -14,13 +12,11 @@ from amical.auth.errors import InvalidLinkError
 from amical.auth.link_tokens import get_link_token
 from amical.auth.models import LinkPurpose
 from amical.auth.schemas import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, PasswordReset
-from amical.core.dependencies import Context, PageLanguage, Session
+from amical.core.dependencies import Context, FormText, PageLanguage, Session
 from amical.core.localization import Language, LocalizedText
 from amical.core.templates import render_page
 
 router = APIRouter(prefix="/auth", include_in_schema=False)
-
-FormText = Annotated[str, Form()]
 
 
 @router.api_route("/verify", methods=["GET", "HEAD"])

@@ -22,7 +22,7 @@ from amical.coaches.schemas import CoachSummary
 from amical.coaches.visibility import build_visible_coach_filter
 from amical.core.columns import fetch_items, list_schema_columns, nest_schema_columns, select_json
 from amical.core.errors import NotFoundError
-from amical.core.pagination import EARLIEST_INSTANT, Page, PageRequest
+from amical.core.pagination import CURSOR, EARLIEST_INSTANT, Page, PageRequest
 from amical.matches.pairing import build_warnings_column
 from amical.matches.recent_form import build_recent_form_column
 from amical.places.distance import build_distance_expression
@@ -63,8 +63,7 @@ _SELECT_CARDS = (
 _SELECT_PENDING = (
     _SELECT_CARDS.where(
         IS_PENDING_CHALLENGE,
-        tuple_(Challenge.kickoff, Challenge.id)
-        > tuple_(bindparam("cursor_value"), bindparam("cursor_id")),
+        tuple_(Challenge.kickoff, Challenge.id) > CURSOR,
     )
     .order_by(Challenge.kickoff, Challenge.id)
     .limit(bindparam("row_limit"))

@@ -8,7 +8,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, Path, Request
+from fastapi import Depends, Form, Path, Request
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -46,6 +46,7 @@ async def get_page_language(request: Request, language: str = "") -> Language:
 
 ClientIpAddress = Annotated[str, Depends(get_client_ip_address)]
 Context = Annotated[AppContext, Depends(get_context)]
+FormText = Annotated[str, Form()]
 Now = Annotated[datetime, Depends(get_now)]
 PageLanguage = Annotated[Language, Depends(get_page_language)]
 # The `{id}` segment of a route, under a parameter name that says what it identifies.

@@ -71,6 +71,10 @@ def convert_validation_error(error: Mapping[str, Any]) -> FieldError:
     )
 
 
+def describe_field_errors(field_errors: list[FieldError]) -> str:
+    return "Invalid fields: " + ", ".join(error.field for error in field_errors)
+
+
 def _render_error(
     status_code: int, body: ErrorResponse, headers: Mapping[str, str] | None = None
 ) -> JSONResponse:
@@ -111,7 +115,7 @@ def add_error_handlers(app: FastAPI) -> None:
         _request: Request, error: RequestValidationError
     ) -> JSONResponse:
         field_errors = [convert_validation_error(item) for item in error.errors()]
-        message = "Invalid fields: " + ", ".join(item.field for item in field_errors)
+        message = describe_field_errors(field_errors)
         body = ErrorResponse(
             code=InvalidFieldError.code, message=message, field_errors=field_errors
         )

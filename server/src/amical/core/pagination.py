@@ -13,7 +13,7 @@ from uuid import UUID
 
 from fastapi import Depends, Query
 from pydantic import AwareDatetime, FiniteFloat, TypeAdapter
-from sqlalchemy import ColumnElement, literal_column
+from sqlalchemy import ColumnElement, bindparam, literal_column, tuple_
 
 from amical.core.errors import InvalidFieldError
 from amical.core.schemas import SINGLE_LINE, ResponseModel
@@ -22,6 +22,7 @@ DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 50
 EARLIEST_INSTANT = datetime(1970, 1, 1, tzinfo=UTC)
 LATEST_INSTANT = datetime(9999, 1, 1, tzinfo=UTC)
+CURSOR = tuple_(bindparam("cursor_value"), bindparam("cursor_id"))
 
 ItemT = TypeVar("ItemT")
 SortKey = tuple[datetime | float, UUID]

@@ -6,6 +6,7 @@ from typing import Annotated
 from pydantic import AliasGenerator, BaseModel, BeforeValidator, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
 
+MAX_ADDRESS_LENGTH = 200
 MAX_BODY_BYTES = 64 * 1024
 
 
@@ -51,6 +52,8 @@ MULTILINE = BeforeValidator(clean_multiline_text)
 SINGLE_LINE = BeforeValidator(clean_single_line_text)
 
 Name = Annotated[str, StringConstraints(min_length=1, max_length=80), SINGLE_LINE]
-Address = Annotated[str, StringConstraints(min_length=1, max_length=200), SINGLE_LINE]
+Address = Annotated[
+    str, StringConstraints(min_length=1, max_length=MAX_ADDRESS_LENGTH), SINGLE_LINE
+]
 Note = Annotated[str, StringConstraints(max_length=500), MULTILINE]
 SearchText = Annotated[str, StringConstraints(max_length=200), SINGLE_LINE]

@@ -1,6 +1,18 @@
 from amical.core.errors import ConflictError, InvalidFieldError
 
 
+class KickoffInPastError(InvalidFieldError):
+    code = "kickoff_in_past"
+
+
+class KickoffTooFarError(InvalidFieldError):
+    code = "kickoff_too_far"
+
+
+class NonexistentTimeError(InvalidFieldError):
+    code = "nonexistent_time"
+
+
 class SameCoachError(InvalidFieldError):
     code = "same_coach"
 

@@ -16,7 +16,7 @@ from amical.matches.models import (
 from amical.matches.transitions import MAX_MATCH_DURATION, end_clock
 from amical.matches.updates import notify_opponent
 from amical.notifications.models import NotificationKind
-from amical.outbox.service import CronJob, JobHandler
+from amical.outbox.service import CronJob
 
 KICKOFF_REMINDER_LEAD_TIME = timedelta(hours=24)
 RESULT_REMINDER_DELAY = timedelta(hours=24)
@@ -87,5 +87,4 @@ async def _send_result_reminder(session: AsyncSession, match: Match, now: dateti
             await notify_opponent(session, NotificationKind.RESULT_REMINDER, match, team, now)
 
 
-JOB_HANDLERS: dict[str, JobHandler] = {}
 CRON_JOBS: list[CronJob] = [end_overdue_matches, send_kickoff_reminders, send_result_reminders]

@@ -6,24 +6,12 @@ from typing import Annotated
 from pydantic import AfterValidator, PlainSerializer, WithJsonSchema
 from sqlalchemy.orm import Mapped
 
-from amical.core.errors import InvalidFieldError
 from amical.core.schemas import Address, RequestModel, ResponseModel
+from amical.matches.errors import KickoffInPastError, KickoffTooFarError, NonexistentTimeError
 from amical.places.locations import Latitude, Longitude, resolve_commune
 from amical.places.regions import get_time_zone
 
 MAX_DAYS_AHEAD = 180
-
-
-class KickoffInPastError(InvalidFieldError):
-    code = "kickoff_in_past"
-
-
-class KickoffTooFarError(InvalidFieldError):
-    code = "kickoff_too_far"
-
-
-class NonexistentTimeError(InvalidFieldError):
-    code = "nonexistent_time"
 
 
 def _check_local_time(value: dt.time) -> dt.time:

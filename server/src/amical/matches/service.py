@@ -44,31 +44,6 @@ def build_match(
     )
 
 
-async def create_match(
-    session: AsyncSession,
-    *,
-    home_team: Team,
-    away_team: Team,
-    schedule: Schedule,
-    source_type: SourceType,
-    source_id: UUID,
-    now: datetime,
-) -> Match:
-    """Create a scheduled match. The caller has checked the pairing, and notifies the opponent."""
-    match = build_match(
-        home_team=home_team,
-        away_team=away_team,
-        schedule=schedule,
-        source_type=source_type,
-        source_id=source_id,
-        now=now,
-    )
-    session.add(match)
-    await session.flush()
-    await publish_match_update(session, match)
-    return match
-
-
 async def refresh_team_snapshots(session: AsyncSession, team: TeamSummary, now: datetime) -> None:
     """Copy `team` to its matches that are still to be played."""
     for match in await lock_matches(

@@ -23,7 +23,7 @@ from amical.core.columns import (
     list_schema_columns,
     select_json,
 )
-from amical.core.pagination import EARLIEST_INSTANT, LATEST_INSTANT, Page, PageRequest
+from amical.core.pagination import CURSOR, EARLIEST_INSTANT, LATEST_INSTANT, Page, PageRequest
 from amical.matches.models import (
     AWAITING_CONFIRMATION_STATES,
     UPCOMING_STATES,
@@ -113,13 +113,12 @@ def _build_page_statement(view: MatchView, by_team: bool, by_opponent: bool) -> 
     if by_opponent:
         statement = statement.where(OPPONENT_TEAM.coach_id == bindparam("opponent_coach_id"))
     sort_key = tuple_(OWN_TEAM.kickoff, OWN_TEAM.match_id)
-    cursor = tuple_(bindparam("cursor_value"), bindparam("cursor_id"))
     if view is MatchView.HISTORY:
-        return statement.where(sort_key < cursor).order_by(
+        return statement.where(sort_key < CURSOR).order_by(
             OWN_TEAM.kickoff.desc(), OWN_TEAM.match_id.desc()
         )
     # The condition on `outcome` skips the coach's history before the join.
-    return statement.where(sort_key > cursor, OWN_TEAM.outcome.is_(None)).order_by(
+    return statement.where(sort_key > CURSOR, OWN_TEAM.outcome.is_(None)).order_by(
         OWN_TEAM.kickoff, OWN_TEAM.match_id
     )
 

@@ -11,7 +11,7 @@ from amical.coaches.schemas import CoachSummary
 from amical.coaches.visibility import build_visible_coach_filter, get_visible_coach
 from amical.core.columns import fetch_items, list_schema_columns, nest_schema_columns, select_json
 from amical.core.errors import NotFoundError
-from amical.core.pagination import LATEST_INSTANT, Page, PageRequest
+from amical.core.pagination import CURSOR, LATEST_INSTANT, Page, PageRequest
 from amical.messages.models import Conversation, Message
 from amical.messages.schemas import (
     ChatMessage,
@@ -63,8 +63,7 @@ _SELECT_CONVERSATIONS = (
     .where(
         or_(_IS_VIEWER_FIRST, Conversation.second_coach_id == _VIEWER_ID),
         _IS_VISIBLE_COACH,
-        tuple_(Conversation.last_message_at, Conversation.id)
-        < tuple_(bindparam("cursor_value"), bindparam("cursor_id")),
+        tuple_(Conversation.last_message_at, Conversation.id) < CURSOR,
     )
     .order_by(Conversation.last_message_at.desc(), Conversation.id.desc())
     .limit(bindparam("row_limit"))

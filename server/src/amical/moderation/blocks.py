@@ -10,7 +10,7 @@ from amical.coaches.models import Block, Coach
 from amical.coaches.schemas import CoachSummary
 from amical.coaches.service import lock_coaches
 from amical.core.columns import fetch_items, list_schema_columns, select_json
-from amical.core.pagination import LATEST_INSTANT, Page, PageRequest
+from amical.core.pagination import CURSOR, LATEST_INSTANT, Page, PageRequest
 from amical.moderation.access import check_other_coach
 from amical.moderation.open_items import cancel_open_items
 from amical.moderation.schemas import BlockedCoach
@@ -20,8 +20,7 @@ _SELECT_BLOCKED_COACHES = (
     .join_from(Block, Coach, Coach.id == Block.blocked_id)
     .where(
         Block.blocker_id == bindparam("coach_id"),
-        tuple_(Block.created_at, Block.blocked_id)
-        < tuple_(bindparam("cursor_value"), bindparam("cursor_id")),
+        tuple_(Block.created_at, Block.blocked_id) < CURSOR,
     )
     .order_by(Block.created_at.desc(), Block.blocked_id.desc())
     .limit(bindparam("row_limit"))

@@ -10,7 +10,7 @@ from amical.coaches.models import Coach
 from amical.coaches.visibility import build_unblocked_filter
 from amical.core.columns import fetch_rows
 from amical.core.errors import NotFoundError
-from amical.core.pagination import LATEST_INSTANT, Page, PageRequest
+from amical.core.pagination import CURSOR, LATEST_INSTANT, Page, PageRequest
 from amical.notifications.models import ACTOR_DEPENDENT_KINDS, Notification
 from amical.notifications.rendering import IS_RECIPIENT, RENDERED_COLUMNS, render_notification
 from amical.notifications.schemas import InboxNotification, UnreadNotificationCount
@@ -26,8 +26,7 @@ _SELECT_PAGE = (
     .join_from(Notification, Coach, IS_RECIPIENT)
     .where(
         _IS_IN_INBOX,
-        tuple_(Notification.created_at, Notification.id)
-        < tuple_(bindparam("cursor_value"), bindparam("cursor_id")),
+        tuple_(Notification.created_at, Notification.id) < CURSOR,
     )
     .order_by(Notification.created_at.desc(), Notification.id.desc())
     .limit(bindparam("row_limit"))

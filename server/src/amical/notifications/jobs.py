@@ -40,7 +40,7 @@ async def notify_new_announcement(context: AppContext, announcement_id: UUID) ->
                 Coach.notify_new_match & recipient_filter,
                 subject_id=announcement_id,
                 actor_id=team.coach_id,
-                actor_name=f"{team.club} {team.name}",
+                actor_name=team.full_name,
                 now=now,
                 local_kickoff=announcement.local_kickoff,
             )

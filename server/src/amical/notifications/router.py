@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from amical.auth.dependencies import CurrentCoachId
 from amical.core.dependencies import Now, PathId, Session
 from amical.core.pagination import Page, Paging
-from amical.notifications import inbox, pages, push
+from amical.notifications import inbox, push
 from amical.notifications.schemas import (
     InboxNotification,
     PushTokenRegistration,
@@ -11,7 +11,6 @@ from amical.notifications.schemas import (
 )
 
 router = APIRouter(tags=["notifications"])
-router.include_router(pages.router)
 
 
 @router.get("/notifications")

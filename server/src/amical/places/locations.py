@@ -4,15 +4,11 @@ from typing import Annotated
 
 from pydantic import Field
 
-from amical.core.errors import InvalidFieldError
 from amical.places.communes import Commune, find_nearest_commune
+from amical.places.errors import OutsideFranceError
 
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
-
-
-class OutsideFranceError(InvalidFieldError):
-    code = "outside_france"
 
 
 def resolve_commune(field: str, lat: float, lng: float) -> Commune:

@@ -4,6 +4,7 @@ import re
 import textwrap
 from dataclasses import dataclass
 
+from amical.core.schemas import MAX_ADDRESS_LENGTH
 from amical.places.candidates import MatchKind, compute_weight, find_candidates
 from amical.places.communes import Commune
 from amical.places.index import build_name_key, load_place_index
@@ -11,7 +12,6 @@ from amical.places.parsing import ParsedQuery, parse_query
 from amical.places.regions import Region
 from amical.places.scoring import ScoredCandidate, score_candidates
 
-MAX_ADDRESS_LENGTH = 200
 DEFAULT_RESULT_LIMIT = 8
 
 # A candidate further than this below the best score is not offered.

@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import ValidationError
 from sqlalchemy import exc
 
-from amical.core.error_responses import FieldError, convert_validation_error
+from amical.core.error_responses import FieldError, convert_validation_error, describe_field_errors
 from amical.core.errors import (
     AppError,
     InvalidFieldError,
@@ -56,6 +56,6 @@ def build_validation_rejection(
         client_id=client_id,
         status=InvalidFieldError.status_code,
         code=InvalidFieldError.code,
-        message="Invalid fields: " + ", ".join(item.field for item in field_errors),
+        message=describe_field_errors(field_errors),
         field_errors=field_errors,
     )

@@ -42,7 +42,7 @@ async def notify_alert_owners(session: AsyncSession, coach: Coach, now: datetime
     owner_ids[coach.id] = owner_ids.pop(coach.id, set()).difference(*owner_ids.values())
 
     teams = await session.scalars(select(Team).where(Team.coach_id == coach.id))
-    names = {coach.id: coach.full_name} | {team.id: f"{team.club} {team.name}" for team in teams}
+    names = {coach.id: coach.full_name} | {team.id: team.full_name for team in teams}
     for subject_id, recipient_ids in owner_ids.items():
         await fan_out_notification(
             session,

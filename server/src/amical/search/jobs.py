@@ -9,7 +9,7 @@ from amical.coaches.visibility import IS_ACTIVE_COACH
 from amical.core.context import AppContext
 from amical.notifications.models import NotificationKind
 from amical.notifications.service import fan_out_notification
-from amical.outbox.service import CronJob, JobHandler
+from amical.outbox.service import JobHandler
 from amical.search.alert_matching import notify_alert_owners
 from amical.search.models import AlertMatch, SearchAlert
 from amical.search.profile_changes import EVALUATE_ALERTS_JOB
@@ -58,4 +58,3 @@ JOB_HANDLERS: dict[str, JobHandler] = {
     EVALUATE_ALERTS_JOB: evaluate_alerts,
     NOTIFY_NEW_COACH_JOB: notify_new_coach,
 }
-CRON_JOBS: list[CronJob] = []

@@ -134,8 +134,12 @@ class Team(Base):
         cascade="all, delete-orphan", passive_deletes=True, lazy="raise", order_by="Player.number"
     )
 
+    @property
+    def full_name(self) -> str:
+        return f"{self.club} {self.name}"
+
     def set_search_columns(self, coach: Coach) -> None:
-        self.search_text = build_search_text(f"{coach.full_name} {self.club} {self.name}")
+        self.search_text = build_search_text(f"{coach.full_name} {self.full_name}")
         self.coach_region = coach.region
 
 

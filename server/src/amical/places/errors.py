@@ -1,0 +1,5 @@
+from amical.core.errors import InvalidFieldError
+
+
+class OutsideFranceError(InvalidFieldError):
+    code = "outside_france"
