@@ -83,7 +83,7 @@ def _add_unconfirmed_results(session: AsyncSession, teams: SeededTeams, now: dat
 def _add_history(session: AsyncSession, teams: SeededTeams, now: datetime) -> None:
     """Add confirmed matches, at most one a week per team."""
     random = Random(RANDOM_SEED)
-    pairings = [pair for pair in permutations(teams.values(), 2) if _is_plausible_pairing(*pair)]
+    pairings = [pair for pair in permutations(teams.values(), 2) if _is_valid_pairing(*pair)]
     random.shuffle(pairings)
     free_weeks = {team: set(range(1, 53)) for team in teams.values()}
     for home, away in pairings:
@@ -104,7 +104,7 @@ def _add_history(session: AsyncSession, teams: SeededTeams, now: datetime) -> No
         )
 
 
-def _is_plausible_pairing(home: Team, away: Team) -> bool:
+def _is_valid_pairing(home: Team, away: Team) -> bool:
     """Teams of one category meet twice; a team also visits those one or two years older."""
     if home.coach_id == away.coach_id or (home.sport, home.region) != (away.sport, away.region):
         return False

@@ -10,7 +10,7 @@ from amical.announcements.models import IS_OPEN_ANNOUNCEMENT, Announcement
 from amical.announcements.notifications import notify_team_action
 from amical.coaches.models import Coach
 from amical.matches.models import Match, MatchState, MatchTeam
-from amical.matches.updates import notify_opponent
+from amical.matches.notifications import notify_opponent
 from amical.notifications.models import Notification, NotificationKind
 from amical.notifications.service import create_notification
 from amical.search.alerts import create_alert

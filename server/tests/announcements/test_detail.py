@@ -25,14 +25,14 @@ def get_eligible_team(interest):
     return get_announcement(interest.author, interest.announcement)["eligibleTeams"][-1]
 
 
-def test_poster_sees_the_interested_team_and_coach(api):
+def test_poster_sees_interested_team_and_coach(api):
     received = get_received_interest(create_pending_interest(api))
 
     assert (received["team"]["club"], received["coach"]["firstName"]) == ("FC Vincennes", "Sophie")
     assert received["distanceKm"] == pytest.approx(1.8, abs=0.1)
 
 
-def test_poster_sees_the_recent_form_of_the_interested_team(api):
+def test_poster_sees_recent_form_of_interested_team(api):
     interest = create_pending_interest(api)
     last_month = KICKOFF - timedelta(days=30)
     insert_match(api, interest.interested_team, interest.posting_team, last_month, score=(2, 0))
@@ -40,13 +40,13 @@ def test_poster_sees_the_recent_form_of_the_interested_team(api):
     assert get_received_interest(interest)["recentForm"] == ["won"]
 
 
-def test_other_coaches_do_not_see_the_interests(api):
+def test_other_coaches_do_not_see_interests(api):
     interest = create_pending_interest(api)
 
     assert get_announcement(create_coach(api), interest.announcement)["interests"] == []
 
 
-def test_eligible_teams_are_those_of_the_sport_with_the_same_category_first(api):
+def test_eligible_teams_are_those_of_sport_with_same_category_first(api):
     announcement = create_announcement(*create_opponent(api))
     viewer = create_coach(api)
     create_team(viewer, name="Futsal", sport="futsal")
@@ -58,7 +58,7 @@ def test_eligible_teams_are_those_of_the_sport_with_the_same_category_first(api)
     assert [item["team"]["name"] for item in eligible_teams] == ["U13", "U14"]
 
 
-def test_team_with_a_pending_interest_cannot_show_interest(api):
+def test_team_with_pending_interest_cannot_show_interest(api):
     interest = create_pending_interest(api)
 
     eligible_team = get_eligible_team(interest)
@@ -69,7 +69,7 @@ def test_team_with_a_pending_interest_cannot_show_interest(api):
     )
 
 
-def test_team_without_an_interest_can_show_interest(api):
+def test_team_without_interest_can_show_interest(api):
     interest = create_pending_interest(api)
     create_team(interest.author)
 
@@ -79,14 +79,14 @@ def test_team_without_an_interest_can_show_interest(api):
 
 
 @pytest.mark.parametrize(("side", "expected_venue"), [("home", MONTREUIL), ("away", VINCENNES)])
-def test_both_coaches_see_the_venue_before_they_commit(api, side, expected_venue):
+def test_both_coaches_see_venue_before_they_commit(api, side, expected_venue):
     interest = create_pending_interest(api, side=side)
 
     assert get_received_interest(interest)["venue"]["place"] == expected_venue["place"]
     assert get_eligible_team(interest)["venue"]["place"] == expected_venue["place"]
 
 
-def test_both_coaches_are_warned_of_a_different_category(api):
+def test_both_coaches_are_warned_of_different_category(api):
     interest = create_pending_interest(api)
     older_team = create_team(interest.author, category="U14")
     create_interest(interest.author, interest.announcement, older_team)
@@ -95,7 +95,7 @@ def test_both_coaches_are_warned_of_a_different_category(api):
     assert get_eligible_team(interest)["warnings"] == ["category_mismatch"]
 
 
-def test_only_its_own_coach_is_warned_of_the_schedule_conflict_of_a_team(api):
+def test_only_its_own_coach_is_warned_of_schedule_conflict_of_team(api):
     interest = create_pending_interest(api)
     _, third_team = create_opponent(api)
     insert_match(api, interest.posting_team, third_team, KICKOFF + timedelta(hours=2))
@@ -113,7 +113,7 @@ def test_announcement_and_interest_are_expired_from_kickoff(api):
     assert get_received_interest(interest)["status"] == "expired"
 
 
-def test_match_id_is_given_only_to_the_two_coaches(api):
+def test_match_id_is_given_only_to_two_coaches(api):
     interest = create_pending_interest(api)
     match_id = interest.poster.post(f"/interests/{interest.id}/accept").json()["id"]
 
@@ -123,7 +123,7 @@ def test_match_id_is_given_only_to_the_two_coaches(api):
     assert match_ids == [match_id, match_id, None]
 
 
-def test_announcement_is_not_found_by_a_blocked_coach(api):
+def test_announcement_is_not_found_by_blocked_coach(api):
     interest = create_pending_interest(api)
     insert_block(interest.poster, interest.author)
 
@@ -132,7 +132,7 @@ def test_announcement_is_not_found_by_a_blocked_coach(api):
     assert get_error(response) == (404, "not_found")
 
 
-def test_shared_page_links_to_the_announcement_in_the_app(api):
+def test_shared_page_links_to_announcement_in_app(api):
     announcement = create_announcement(*create_opponent(api))
 
     page = api.get(announcement["shareUrl"]).text
@@ -149,5 +149,5 @@ def test_shared_page_shows_no_coach_data(api):
     assert [value for value in private_values if value in page] == []
 
 
-def test_shared_page_of_an_unknown_announcement_says_that_it_is_unavailable(api):
+def test_shared_page_of_unknown_announcement_says_that_it_is_unavailable(api):
     assert "no longer available" in api.get(f"/a/{uuid4()}", params={"language": "en"}).text

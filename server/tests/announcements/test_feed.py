@@ -76,7 +76,7 @@ def test_announcement_of_blocked_coach_is_hidden(api, viewer):
     assert list_feed_values(viewer) == []
 
 
-def test_block_hides_only_the_announcements_of_the_blocker(api, viewer):
+def test_block_hides_only_announcements_of_blocker(api, viewer):
     poster, team = create_opponent(api)
     create_announcement(poster, team)
     visible_id = post_as_new_coach(api)
@@ -104,7 +104,7 @@ def test_team_filter_keeps_its_sport_and_category(api, viewer):
     assert list_feed_values(viewer, teamId=create_team(viewer)["id"]) == [expected_id]
 
 
-def test_team_filter_follows_a_category_change_of_the_poster(api, viewer):
+def test_team_filter_follows_category_change_of_poster(api, viewer):
     poster, team = create_opponent(api, category="U12")
     announcement = create_announcement(poster, team)
 
@@ -120,7 +120,7 @@ def test_team_of_another_coach_matches_nothing(api, viewer):
     assert list_feed_values(viewer, teamId=team["id"]) == []
 
 
-def test_radius_is_around_the_selected_team(api, viewer):
+def test_radius_is_around_selected_team(api, viewer):
     create_team(viewer)
     selected_team = create_team(viewer, ground=VILLEURBANNE)
     post_as_new_coach(api, **VINCENNES)
@@ -129,7 +129,7 @@ def test_radius_is_around_the_selected_team(api, viewer):
     assert list_feed_values(viewer, teamId=selected_team["id"], radiusKm=30) == [expected_id]
 
 
-def test_radius_excludes_the_corners_of_its_bounding_box(api, viewer):
+def test_radius_excludes_corners_of_its_bounding_box(api, viewer):
     create_team(viewer)
     inside_id = post_as_new_coach(api, lat=48.94)
     post_as_new_coach(api, lat=48.94, lng=2.56)
@@ -137,7 +137,7 @@ def test_radius_excludes_the_corners_of_its_bounding_box(api, viewer):
     assert list_feed_values(viewer, radiusKm=10) == [inside_id]
 
 
-def test_hidden_announcements_do_not_shorten_a_page(api, viewer):
+def test_hidden_announcements_do_not_shorten_page(api, viewer):
     visible_id = post_as_new_coach(api)
     poster, team = create_opponent(api)
     for _ in range(3):
@@ -177,7 +177,7 @@ def test_exclude_own_hides_own_announcements(api, viewer):
     assert list_feed_values(viewer, excludeOwn=True) == [expected_id]
 
 
-def test_distance_is_from_the_first_team_by_default(api, viewer):
+def test_distance_is_from_first_team_by_default(api, viewer):
     create_team(viewer, ground=VILLEURBANNE)
     create_team(viewer)
     post_as_new_coach(api)
@@ -185,7 +185,7 @@ def test_distance_is_from_the_first_team_by_default(api, viewer):
     assert list_feed_values(viewer, "distanceKm") == [pytest.approx(390, abs=1)]
 
 
-def test_distance_is_null_without_a_team(api, viewer):
+def test_distance_is_null_without_team(api, viewer):
     post_as_new_coach(api)
 
     assert list_feed_values(viewer, "distanceKm") == [None]
@@ -211,7 +211,7 @@ def test_interest_count_counts_each_coach_once(api, viewer):
     assert list_feed_values(viewer, "interestCount") == [0, 2]
 
 
-def test_only_the_announcement_that_the_viewer_answered_is_flagged(api):
+def test_only_announcement_that_viewer_answered_is_flagged(api):
     interest = create_pending_interest(api)
     create_pending_interest(api)
 

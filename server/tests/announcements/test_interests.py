@@ -47,7 +47,7 @@ def test_pending_interest_is_listed_for_its_author(interest):
     assert item["announcement"]["team"]["club"] == "ES Montreuil"
 
 
-def test_repeated_interest_returns_the_existing_one(interest):
+def test_repeated_interest_returns_existing_one(interest):
     assert repeat_interest(interest).json()["id"] == interest.id
 
 
@@ -74,20 +74,20 @@ def test_team_of_another_coach_is_not_found(api, interest):
 
 
 @pytest.mark.parametrize("send_request", [repeat_interest, accept_interest])
-def test_block_prevents_an_agreement(interest, send_request):
+def test_block_prevents_agreement(interest, send_request):
     insert_block(interest.poster, interest.author)
 
     assert get_error(send_request(interest)) == (404, "not_found")
 
 
 @pytest.mark.parametrize("send_request", [repeat_interest, accept_interest])
-def test_expired_announcement_prevents_an_agreement(api, interest, send_request):
+def test_expired_announcement_prevents_agreement(api, interest, send_request):
     api.clock.current_time = KICKOFF
 
     assert get_error(send_request(interest)) == (409, "announcement_closed")
 
 
-def test_accept_schedules_the_match_at_the_announced_place(interest):
+def test_accept_schedules_match_at_announced_place(interest):
     match = accept_interest(interest).json()
 
     assert (match["state"], match["kickoff"]) == ("scheduled", interest.announcement["kickoff"])
@@ -97,7 +97,7 @@ def test_accept_schedules_the_match_at_the_announced_place(interest):
     )
 
 
-def test_accept_of_an_away_announcement_uses_the_accepted_ground(api):
+def test_accept_of_away_announcement_uses_accepted_ground(api):
     interest = create_pending_interest(api, side="away")
 
     match = accept_interest(interest).json()
@@ -106,7 +106,7 @@ def test_accept_of_an_away_announcement_uses_the_accepted_ground(api):
     assert match["place"] == VINCENNES["place"]
 
 
-def test_accept_marks_the_announcement_as_matched(interest):
+def test_accept_marks_announcement_as_matched(interest):
     accept_interest(interest)
 
     assert get_announcement(interest.author, interest.announcement)["status"] == "matched"
@@ -164,10 +164,10 @@ def test_author_cannot_answer_their_own_interest(interest, action):
     assert interest.author.post(f"/interests/{interest.id}/{action}").status_code == 403
 
 
-def test_poster_cannot_withdraw_an_interest(interest):
+def test_poster_cannot_withdraw_interest(interest):
     assert interest.poster.post(f"/interests/{interest.id}/withdraw").status_code == 403
 
 
 @pytest.mark.parametrize("action", ["accept", "decline", "withdraw"])
-def test_interest_is_not_found_by_an_unrelated_coach(api, interest, action):
+def test_interest_is_not_found_by_unrelated_coach(api, interest, action):
     assert create_coach(api).post(f"/interests/{interest.id}/{action}").status_code == 404

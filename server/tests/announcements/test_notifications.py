@@ -22,7 +22,7 @@ def list_answer_kinds(coach):
     return [kind for kind in list_notification_kinds(coach) if kind != "announcement_posted"]
 
 
-def test_posting_notifies_coaches_of_the_region(api):
+def test_posting_notifies_coaches_of_region(api):
     coach = create_coach(api)
 
     create_announcement(*create_opponent(api))
@@ -30,13 +30,13 @@ def test_posting_notifies_coaches_of_the_region(api):
     assert list_notification_kinds(coach) == ["announcement_posted"]
 
 
-def test_repeated_interest_notifies_the_poster_once(interest):
+def test_repeated_interest_notifies_poster_once(interest):
     create_interest(interest.author, interest.announcement, interest.interested_team)
 
     assert list_answer_kinds(interest.poster) == ["interest_received"]
 
 
-def test_interest_is_published_to_the_poster(interest):
+def test_interest_is_published_to_poster(interest):
     with open_socket(interest.poster) as socket:
         create_interest(interest.author, interest.announcement, create_team(interest.author))
 
@@ -45,7 +45,7 @@ def test_interest_is_published_to_the_poster(interest):
     assert event["announcementId"] == interest.announcement["id"]
 
 
-def test_decline_is_published_to_the_author(interest):
+def test_decline_is_published_to_author(interest):
     with open_socket(interest.author) as socket:
         interest.poster.post(f"/interests/{interest.id}/decline")
 
@@ -54,7 +54,7 @@ def test_decline_is_published_to_the_author(interest):
     assert event["announcementId"] == interest.announcement["id"]
 
 
-def test_accept_notifies_a_coach_with_two_interests_only_of_the_match(interest):
+def test_accept_notifies_coach_with_two_interests_only_of_match(interest):
     create_interest(interest.author, interest.announcement, create_team(interest.author))
 
     interest.poster.post(f"/interests/{interest.id}/accept")
@@ -62,7 +62,7 @@ def test_accept_notifies_a_coach_with_two_interests_only_of_the_match(interest):
     assert list_answer_kinds(interest.author) == ["match_scheduled"]
 
 
-def test_accept_notifies_the_other_interested_coaches(api, interest):
+def test_accept_notifies_other_interested_coaches(api, interest):
     coach, team = create_opponent(api)
     create_interest(coach, interest.announcement, team)
 
@@ -71,21 +71,21 @@ def test_accept_notifies_the_other_interested_coaches(api, interest):
     assert list_answer_kinds(coach) == ["interest_declined"]
 
 
-def test_repeated_decline_notifies_the_author_once(interest):
+def test_repeated_decline_notifies_author_once(interest):
     for _ in range(2):
         interest.poster.post(f"/interests/{interest.id}/decline").raise_for_status()
 
     assert list_answer_kinds(interest.author) == ["interest_declined"]
 
 
-def test_repeated_interest_withdrawal_notifies_the_poster_once(interest):
+def test_repeated_interest_withdrawal_notifies_poster_once(interest):
     for _ in range(2):
         interest.author.post(f"/interests/{interest.id}/withdraw").raise_for_status()
 
     assert list_answer_kinds(interest.poster) == ["interest_withdrawn", "interest_received"]
 
 
-def test_repeated_announcement_withdrawal_notifies_an_interested_coach_once(interest):
+def test_repeated_announcement_withdrawal_notifies_interested_coach_once(interest):
     create_interest(interest.author, interest.announcement, create_team(interest.author))
 
     for _ in range(2):

@@ -25,7 +25,7 @@ def team_at_limit(coach, team):
     return team
 
 
-def test_posted_announcement_has_the_submitted_fields(coach, team):
+def test_posted_announcement_has_submitted_fields(coach, team):
     fields = {"date": "2027-01-12", "time": "18:00", "side": "away", "note": "Arbitre fourni"}
 
     announcement = create_announcement(coach, team, **fields)
@@ -79,7 +79,7 @@ def test_date_180_days_ahead_is_accepted(coach, team):
         pytest.param({"lat": 14.6, "lng": -61.07}, "2027-01-16T14:30:00Z", -240, id="martinique"),
     ],
 )
-def test_time_is_local_to_the_venue(coach, team, fields, expected_kickoff, expected_offset):
+def test_time_is_local_to_venue(coach, team, fields, expected_kickoff, expected_offset):
     announcement = create_announcement(coach, team, **fields)
 
     assert announcement["kickoff"] == expected_kickoff
@@ -90,7 +90,7 @@ def test_team_is_limited_to_30_open_announcements(coach, team_at_limit):
     assert get_error(post_announcement(coach, team_at_limit)) == (409, "announcement_limit_reached")
 
 
-def test_expired_announcements_do_not_count_towards_the_limit(api, coach, team_at_limit):
+def test_expired_announcements_do_not_count_towards_limit(api, coach, team_at_limit):
     api.clock.current_time = KICKOFF
 
     assert post_announcement(coach, team_at_limit, date="2027-01-23").status_code == 201

@@ -6,7 +6,7 @@ from tests.factories.announcements import (
 from tests.harness import get_error
 
 
-def test_withdrawal_cancels_the_announcement(api):
+def test_withdrawal_cancels_announcement(api):
     interest = create_pending_interest(api)
 
     withdraw_announcement(interest.poster, interest.announcement)
@@ -33,7 +33,7 @@ def test_matched_announcement_cannot_be_withdrawn(api):
     assert get_error(response) == (409, "announcement_closed")
 
 
-def test_only_the_poster_can_withdraw(api):
+def test_only_poster_can_withdraw(api):
     interest = create_pending_interest(api)
 
     response = withdraw_announcement(interest.author, interest.announcement)

@@ -13,7 +13,7 @@ def challenge(api):
     return create_pending_challenge(api)
 
 
-def test_accept_schedules_a_match_for_both_coaches(challenge):
+def test_accept_schedules_match_for_both_coaches(challenge):
     match_id = accept_challenge(challenge.receiver, challenge.id).json()["id"]
 
     for coach in (challenge.sender, challenge.receiver):
@@ -36,7 +36,7 @@ def test_accepted_challenge_refers_to_its_match(challenge):
         ("their_ground", "FC Vincennes"),
     ],
 )
-def test_venue_decides_the_home_team(api, venue, expected_home_club):
+def test_venue_decides_home_team(api, venue, expected_home_club):
     challenge = create_pending_challenge(api, venue=venue)
 
     match = accept_challenge(challenge.receiver, challenge.id).json()
@@ -55,7 +55,7 @@ def test_concurrent_accepts_create_one_match(challenge):
 
 
 @pytest.mark.parametrize(("time", "expected_status"), [("10:30", "matched"), ("15:00", "open")])
-def test_accept_closes_only_the_announcement_for_the_same_kickoff(challenge, time, expected_status):
+def test_accept_closes_only_announcement_for_same_kickoff(challenge, time, expected_status):
     announcement = create_announcement(challenge.sender, challenge.from_team, time=time)
 
     accept_challenge(challenge.receiver, challenge.id).raise_for_status()
@@ -71,7 +71,7 @@ def test_expired_challenge_cannot_be_accepted(api, challenge):
     assert get_error(response) == (409, "challenge_closed")
 
 
-def test_decline_closes_the_challenge(challenge):
+def test_decline_closes_challenge(challenge):
     challenge.receiver.post(f"/challenges/{challenge.id}/decline")
 
     assert get_challenge(challenge.sender, challenge.id)["status"] == "declined"
@@ -95,5 +95,5 @@ def test_receiver_cannot_withdraw(challenge):
 
 
 @pytest.mark.parametrize("action", ["accept", "decline", "withdraw"])
-def test_challenge_is_not_found_by_an_unrelated_coach(api, challenge, action):
+def test_challenge_is_not_found_by_unrelated_coach(api, challenge, action):
     assert create_coach(api).post(f"/challenges/{challenge.id}/{action}").status_code == 404

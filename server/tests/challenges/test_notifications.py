@@ -16,7 +16,7 @@ def challenge(api):
     return create_pending_challenge(api)
 
 
-def test_challenge_is_published_to_the_challenged_coach(challenge):
+def test_challenge_is_published_to_challenged_coach(challenge):
     with open_socket(challenge.sender) as socket:
         created = create_challenge(challenge.receiver, challenge.to_team, challenge.from_team)
 
@@ -25,21 +25,21 @@ def test_challenge_is_published_to_the_challenged_coach(challenge):
     assert event["challengeId"] == created["id"]
 
 
-def test_accept_notifies_only_the_sender(challenge):
+def test_accept_notifies_only_sender(challenge):
     accept_challenge(challenge.receiver, challenge.id)
 
     assert list_notification_kinds(challenge.sender) == ["match_scheduled"]
     assert list_notification_kinds(challenge.receiver) == ["challenge_received"]
 
 
-def test_repeated_decline_notifies_the_sender_once(challenge):
+def test_repeated_decline_notifies_sender_once(challenge):
     for _ in range(2):
         challenge.receiver.post(f"/challenges/{challenge.id}/decline").raise_for_status()
 
     assert list_notification_kinds(challenge.sender) == ["challenge_declined"]
 
 
-def test_repeated_withdrawal_notifies_the_receiver_once(challenge):
+def test_repeated_withdrawal_notifies_receiver_once(challenge):
     for _ in range(2):
         challenge.sender.post(f"/challenges/{challenge.id}/withdraw").raise_for_status()
 

@@ -26,11 +26,11 @@ def proposal(match):
     return propose_new_date(match).raise_for_status().json()
 
 
-def test_proposal_shows_the_schedule_that_it_replaces(proposal):
+def test_proposal_shows_schedule_that_it_replaces(proposal):
     assert proposal["replacedSchedule"]["time"] == "09:30"
 
 
-def test_replaced_match_is_not_a_schedule_conflict(proposal):
+def test_replaced_match_is_not_schedule_conflict(proposal):
     assert proposal["warnings"] == []
 
 
@@ -38,13 +38,13 @@ def test_pending_proposal_is_listed(match, proposal):
     assert [card["id"] for card in match.away_coach.list_items("/challenges")] == [proposal["id"]]
 
 
-def test_declined_proposal_leaves_the_match_scheduled(match, proposal):
+def test_declined_proposal_leaves_match_scheduled(match, proposal):
     match.away_coach.post(f"/challenges/{proposal['id']}/decline").raise_for_status()
 
     assert get_match(match.home_coach, match.id)["state"] == "scheduled"
 
 
-def test_accepted_proposal_replaces_the_match(match, proposal):
+def test_accepted_proposal_replaces_match(match, proposal):
     new_match = accept_challenge(match.away_coach, proposal["id"]).json()
 
     assert (new_match["state"], new_match["time"]) == ("scheduled", "10:30")
@@ -52,7 +52,7 @@ def test_accepted_proposal_replaces_the_match(match, proposal):
 
 
 @pytest.mark.parametrize("state", ["cancelled", "live"])
-def test_proposal_cannot_be_accepted_unless_the_match_is_scheduled(api, match, proposal, state):
+def test_proposal_cannot_be_accepted_unless_match_is_scheduled(api, match, proposal, state):
     with api.begin_transaction() as session:
         session.execute(update(Match).values(state=state))
 
@@ -61,7 +61,7 @@ def test_proposal_cannot_be_accepted_unless_the_match_is_scheduled(api, match, p
     assert get_error(response) == (409, "challenge_closed")
 
 
-def test_accepting_one_proposal_cancels_the_others(match, proposal):
+def test_accepting_one_proposal_cancels_others(match, proposal):
     other_proposal = propose_new_date(match, date="2027-01-23").json()
 
     accept_challenge(match.away_coach, proposal["id"])
@@ -74,7 +74,7 @@ def test_started_match_cannot_be_rescheduled(api):
     assert get_error(propose_new_date(create_live_match(api))) == (409, "match_not_replaceable")
 
 
-def test_proposal_must_be_between_the_teams_of_the_match(match):
+def test_proposal_must_be_between_teams_of_match(match):
     response = propose_new_date(match, toTeamId=create_team(match.away_coach)["id"])
 
     assert get_error(response) == (404, "not_found")

@@ -52,13 +52,13 @@ def test_list_is_paged_by_kickoff(challenge):
     assert [card["id"] for card in cards] == [challenge.id]
 
 
-def test_detail_names_the_other_coach(challenge):
+def test_detail_names_other_coach(challenge):
     detail = get_challenge(challenge.receiver, challenge.id)
 
     assert detail["opponentCoach"]["id"] == challenge.sender.id
 
 
-def test_challenge_is_hidden_from_an_unrelated_coach(api, challenge):
+def test_challenge_is_hidden_from_unrelated_coach(api, challenge):
     coach = create_coach(api)
 
     assert coach.list_items("/challenges") == []
@@ -72,14 +72,14 @@ def test_challenge_is_expired_from_its_kickoff(api, challenge):
     assert challenge.sender.list_items("/challenges") == []
 
 
-def test_repeated_client_id_returns_the_same_challenge(api):
+def test_repeated_client_id_returns_same_challenge(api):
     client_id = str(uuid4())
     challenge = create_pending_challenge(api, clientId=client_id)
 
     assert repeat_challenge(challenge, clientId=client_id).json()["id"] == challenge.id
 
 
-def test_second_challenge_for_the_same_kickoff_is_rejected(challenge):
+def test_second_challenge_for_same_kickoff_is_rejected(challenge):
     assert get_error(repeat_challenge(challenge)) == (409, "duplicate_challenge")
 
 
@@ -103,7 +103,7 @@ def test_team_of_another_sport_cannot_be_challenged(challenge):
     assert get_field_errors(response) == {"toTeamId": "sport_mismatch"}
 
 
-def test_challenger_must_own_the_challenging_team(api, challenge):
+def test_challenger_must_own_challenging_team(api, challenge):
     response = post_challenge(create_coach(api), challenge.from_team, challenge.to_team)
 
     assert get_error(response) == (404, "not_found")
@@ -115,7 +115,7 @@ def test_blocked_coach_cannot_challenge(challenge):
     assert get_error(repeat_challenge(challenge, time="18:00")) == (404, "not_found")
 
 
-def test_preview_returns_the_warnings(api):
+def test_preview_returns_warnings(api):
     coach, team = create_opponent(api)
     _, older_team = create_opponent(api, category="U14")
     insert_match(api, team, older_team, KICKOFF - timedelta(hours=2))
@@ -125,7 +125,7 @@ def test_preview_returns_the_warnings(api):
     assert response.json() == {"warnings": ["category_mismatch", "schedule_conflict"]}
 
 
-def test_list_warns_only_the_coach_whose_team_has_a_schedule_conflict(api, challenge):
+def test_list_warns_only_coach_whose_team_has_schedule_conflict(api, challenge):
     _, third_team = create_opponent(api)
     insert_match(api, challenge.to_team, third_team, KICKOFF)
 

@@ -40,7 +40,7 @@ def test_suggestions_are_ranked_by_level_and_preferred_day(api, poster, announce
     assert names == ["Best", "Other day", "Close level"]
 
 
-def test_near_team_of_a_close_level_ranks_before_a_far_team_of_the_same_level():
+def test_near_team_of_close_level_ranks_before_far_team_of_same_level():
     near_fit = OpponentFit(distance_km=5, level_gap=1, prefers_day=True)
     far_fit = OpponentFit(distance_km=40, level_gap=0, prefers_day=True)
 
@@ -71,9 +71,7 @@ def test_mismatched_team_is_not_suggested(api, poster, announcement, team_fields
 
 
 @pytest.mark.parametrize(("offset_hours", "expected_count"), [(8, 0), (-14, 1)])
-def test_only_a_match_that_day_excludes_a_team(
-    api, poster, announcement, offset_hours, expected_count
-):
+def test_only_match_that_day_excludes_team(api, poster, announcement, offset_hours, expected_count):
     _, team = create_opponent(api)
     insert_match(api, team, announcement["team"], KICKOFF + timedelta(hours=offset_hours))
 
@@ -94,7 +92,7 @@ def test_challenged_team_is_not_suggested(api, poster, announcement):
     assert list_suggestions(poster, announcement) == []
 
 
-def test_team_of_a_blocked_coach_is_not_suggested(api, poster, announcement):
+def test_team_of_blocked_coach_is_not_suggested(api, poster, announcement):
     coach, _ = create_opponent(api)
     insert_block(poster, coach)
 

@@ -4,7 +4,7 @@ from tests.factories.coaches import create_coach
 from tests.factories.sockets import build_command, send_command
 
 
-def create_correspondents(api):
+def create_coach_pair(api):
     return create_coach(api), create_coach(api, "Sophie", "Martin")
 
 

@@ -7,7 +7,7 @@ from amical.core.schemas import MAX_BODY_BYTES
 from tests.factories.coaches import create_coach
 from tests.factories.messages import (
     build_message_command,
-    create_correspondents,
+    create_coach_pair,
     record_sent_messages,
 )
 from tests.factories.sockets import get_rejection
@@ -19,7 +19,7 @@ def build_padded_ping(byte_count):
 
 
 def test_event_reaches_socket_of_another_process(api, shared_process, temporary_process):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     with (
         connect_socket(shared_process, karim) as sender_connection,
         connect_socket(temporary_process, sophie) as recipient_connection,
@@ -30,7 +30,7 @@ def test_event_reaches_socket_of_another_process(api, shared_process, temporary_
 
 
 def test_processes_share_message_rate_limit(api, shared_process, temporary_process):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     # The window must not expire while the processes start.
     api.clock.advance(hours=1)
     record_sent_messages(karim, message_count=119)

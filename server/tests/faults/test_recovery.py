@@ -14,7 +14,7 @@ from tests.factories.coaches import CoachClient, create_coach
 from tests.factories.matches import create_live_match, get_match
 from tests.factories.messages import (
     build_message_command,
-    create_correspondents,
+    create_coach_pair,
     list_messages,
     send_message,
 )
@@ -35,7 +35,7 @@ class Workload:
 
 @pytest.fixture
 def chat_workload(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     return Workload(
         sender=karim,
         commands=[build_message_command(sophie) for _ in range(COMMAND_COUNT)],
@@ -120,7 +120,7 @@ def test_commands_are_stored_once_after_database_disconnection(api, workload, sh
 
 
 def test_events_resume_after_database_disconnection(api, shared_process):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     with connect_socket(shared_process, sophie) as connection:
         drop_database_connections(api, shared_process, connection)
 

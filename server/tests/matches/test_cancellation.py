@@ -19,7 +19,7 @@ def test_opponent_sees_who_cancelled_and_why(api):
     assert (detail["cancelledBySide"], detail["cancellationReason"]) == ("away", "Terrain gelé")
 
 
-def test_repeated_cancellation_notifies_the_opponent_once(api):
+def test_repeated_cancellation_notifies_opponent_once(api):
     match = create_match(api)
 
     cancel_match(match.home_coach, match).raise_for_status()
@@ -34,7 +34,7 @@ def test_unplayed_match_can_be_cancelled_after_kickoff(api):
     assert cancel_match(match.home_coach, match).json()["state"] == "cancelled"
 
 
-def test_match_with_a_reported_score_cannot_be_cancelled(api):
+def test_match_with_reported_score_cannot_be_cancelled(api):
     match = create_match(api, kickoff=START_TIME)
     report_score(match.away_coach, match.id, 0, 3)
 

@@ -33,7 +33,7 @@ def test_match_is_ended_four_hours_after_its_start(api, minutes, expected_state)
     assert get_match(match.home_coach, match.id)["state"] == expected_state
 
 
-def test_late_job_backdates_the_end_of_a_paused_match(api):
+def test_late_job_backdates_end_of_paused_match(api):
     match = create_match(api, state="paused", started_at=START_TIME, paused_at=START_TIME)
 
     run_cron_jobs_after(api, hours=9)
@@ -77,7 +77,7 @@ def test_result_reminder_is_sent_after_24_hours(api, hours, expected_counts):
     assert count_notifications(match, "result_reminder") == expected_counts
 
 
-def test_coach_without_a_report_is_reminded_once(api):
+def test_coach_without_report_is_reminded_once(api):
     match = create_ended_match(api)
     report_score(match.home_coach, match.id, 1, 0)
 
@@ -88,7 +88,7 @@ def test_coach_without_a_report_is_reminded_once(api):
 
 
 @pytest.mark.parametrize(("away_score", "expected_counts"), [(0, [0, 0]), (1, [1, 1])])
-def test_coaches_with_reports_are_reminded_only_in_a_dispute(api, away_score, expected_counts):
+def test_coaches_with_reports_are_reminded_only_in_dispute(api, away_score, expected_counts):
     match = create_ended_match(api)
     report_score(match.home_coach, match.id, 1, 0)
     report_score(match.away_coach, match.id, 1, away_score)

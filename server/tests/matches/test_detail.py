@@ -20,13 +20,13 @@ def test_match_of_other_coaches_is_not_found(api):
     assert get_error(response) == (404, "not_found")
 
 
-def test_detail_names_the_opponent_coach(api):
+def test_detail_names_opponent_coach(api):
     match = create_match(api)
 
     assert get_match(match.home_coach, match.id)["opponentCoach"]["firstName"] == "Sophie"
 
 
-def test_detail_hides_a_blocked_opponent_coach(api):
+def test_detail_hides_blocked_opponent_coach(api):
     match = create_match(api)
     insert_block(match.away_coach, match.home_coach)
 
@@ -67,7 +67,7 @@ def test_future_match_follows_team_name_and_category(api):
     assert (team["name"], team["category"]) == ("U14 A", "U14")
 
 
-def test_last_meeting_is_the_latest_confirmed_match_on_either_ground(api):
+def test_last_meeting_is_latest_confirmed_match_on_either_ground(api):
     match = create_match(api)
     insert_match(api, match.home_team, match.away_team, LAST_WEEK, score=(0, 0))
     latest_id = insert_match(api, match.away_team, match.home_team, START_TIME, score=(2, 1))
@@ -82,7 +82,7 @@ def test_last_meeting_ignores_unconfirmed_matches(api):
     assert get_match(match.home_coach, match.id)["lastMeeting"] is None
 
 
-def test_last_meeting_ignores_other_teams_of_the_opponent(api):
+def test_last_meeting_ignores_other_teams_of_opponent(api):
     match = create_match(api)
     insert_match(api, match.home_team, create_team(match.away_coach), LAST_WEEK, score=(1, 0))
 

@@ -37,7 +37,7 @@ def end_match(match):
     send_command(match.away_coach, "match.end", matchId=match.id)
 
 
-def test_goal_increments_the_score_of_its_team(api):
+def test_goal_increments_score_of_its_team(api):
     match = create_live_match(api)
 
     add_goal(match.home_coach, match, teamId=match.away_team["id"])
@@ -45,7 +45,7 @@ def test_goal_increments_the_score_of_its_team(api):
     assert get_score(match) == (0, 1)
 
 
-def test_own_goal_counts_for_the_given_team(api):
+def test_own_goal_counts_for_given_team(api):
     match = create_live_match(api)
 
     add_goal(match.home_coach, match, ownGoal=True)
@@ -53,7 +53,7 @@ def test_own_goal_counts_for_the_given_team(api):
     assert (get_score(match), list_goal_values(match, "ownGoal")) == ((1, 0), [True])
 
 
-def test_goal_is_accepted_during_a_pause(api):
+def test_goal_is_accepted_during_pause(api):
     match = create_live_match(api)
     send_command(match.away_coach, "match.pause", matchId=match.id)
 
@@ -62,7 +62,7 @@ def test_goal_is_accepted_during_a_pause(api):
     assert get_score(match) == (1, 0)
 
 
-def test_only_the_own_coach_receives_the_scorer_name(api):
+def test_only_own_coach_receives_scorer_name(api):
     match = create_live_match(api)
 
     add_goal_by_noah(match)
@@ -71,7 +71,7 @@ def test_only_the_own_coach_receives_the_scorer_name(api):
     assert get_scorer(match.away_coach, match) == (9, None)
 
 
-def test_late_goal_keeps_the_minute_of_its_tap(api):
+def test_late_goal_keeps_minute_of_its_tap(api):
     match = create_live_match(api)
     api.clock.advance(minutes=40)
     add_goal(match.home_coach, match)
@@ -81,7 +81,7 @@ def test_late_goal_keeps_the_minute_of_its_tap(api):
     assert list_goal_values(match, "minute") == [12, 41]
 
 
-def test_removing_a_player_keeps_the_goal(api):
+def test_removing_player_keeps_goal(api):
     match = create_live_match(api)
     add_goal_by_noah(match)
 
@@ -90,7 +90,7 @@ def test_removing_a_player_keeps_the_goal(api):
     assert get_scorer(match.home_coach, match) == (9, None)
 
 
-def test_goal_of_a_player_removed_before_the_sync_has_no_scorer(api):
+def test_goal_of_player_removed_before_sync_has_no_scorer(api):
     match = create_live_match(api)
     remove_home_players(match)
 
@@ -99,7 +99,7 @@ def test_goal_of_a_player_removed_before_the_sync_has_no_scorer(api):
     assert get_scorer(match.home_coach, match) == (None, None)
 
 
-def test_scorer_of_the_other_team_is_rejected(api):
+def test_scorer_of_other_team_is_rejected(api):
     match = create_live_match(api)
 
     reply = add_goal(match.home_coach, match, playerId=match.away_team["players"][0]["id"])
@@ -144,7 +144,7 @@ def test_hundredth_goal_is_rejected(api):
     assert get_rejection(add_goal(match.home_coach, match)) == (409, "goal_limit_reached")
 
 
-def test_replay_after_the_end_is_accepted_and_counts_once(api):
+def test_replay_after_end_is_accepted_and_counts_once(api):
     match = create_live_match(api)
     goal = add_goal_by_noah(match)
     end_match(match)
@@ -154,7 +154,7 @@ def test_replay_after_the_end_is_accepted_and_counts_once(api):
     assert (reply["type"], get_score(match)) == ("command.accepted", (1, 0))
 
 
-def test_replay_does_not_restore_a_deleted_goal(api):
+def test_replay_does_not_restore_deleted_goal(api):
     match = create_live_match(api)
     goal = add_goal_by_noah(match)
     match.away_coach.delete(f"/goals/{goal['id']}")
@@ -164,7 +164,7 @@ def test_replay_does_not_restore_a_deleted_goal(api):
     assert get_score(match) == (0, 0)
 
 
-def test_goal_deleted_by_both_coaches_decrements_the_score_once(api):
+def test_goal_deleted_by_both_coaches_decrements_score_once(api):
     match = create_live_match(api)
     goal = add_goal_by_noah(match)
     add_goal(match.away_coach, match)
@@ -175,7 +175,7 @@ def test_goal_deleted_by_both_coaches_decrements_the_score_once(api):
     assert get_score(match) == (1, 0)
 
 
-def test_goal_cannot_be_deleted_after_the_end(api):
+def test_goal_cannot_be_deleted_after_end(api):
     match = create_live_match(api)
     goal = add_goal_by_noah(match)
     end_match(match)
@@ -183,7 +183,7 @@ def test_goal_cannot_be_deleted_after_the_end(api):
     assert get_error(match.home_coach.delete(f"/goals/{goal['id']}")) == (409, "match_ended")
 
 
-def test_unrelated_coach_cannot_delete_a_goal(api):
+def test_unrelated_coach_cannot_delete_goal(api):
     goal = add_goal_by_noah(create_live_match(api))
 
     assert get_error(create_coach(api).delete(f"/goals/{goal['id']}")) == (404, "not_found")

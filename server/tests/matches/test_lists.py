@@ -49,7 +49,7 @@ def test_list_excludes_matches_of_other_coaches(api):
     assert list_match_ids(create_coach(api), "upcoming", teamId=match.home_team["id"]) == []
 
 
-def test_unstarted_match_needs_a_score_after_kickoff(api):
+def test_unstarted_match_needs_score_after_kickoff(api):
     match = create_match(api, kickoff=YESTERDAY)
 
     [listed_match] = match.home_coach.list_items("/matches", view="upcoming")
@@ -105,7 +105,7 @@ def test_list_is_filtered_by_opponent_coach(api):
     assert match_ids == [match.id]
 
 
-def test_outcome_is_that_of_the_viewer(api):
+def test_outcome_is_that_of_viewer(api):
     match = create_match(api, score=(2, 0))
 
     [listed_match] = match.away_coach.list_items("/matches", view="history")

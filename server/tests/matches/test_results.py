@@ -18,7 +18,7 @@ def get_result(detail):
     return detail["state"], detail["homeScore"], detail["awayScore"]
 
 
-def test_first_report_notifies_only_the_opponent(api):
+def test_first_report_notifies_only_opponent(api):
     match = create_ended_match(api)
 
     report_score(match.away_coach, match.id, 2, 0)
@@ -27,7 +27,7 @@ def test_first_report_notifies_only_the_opponent(api):
     assert list_notification_kinds(match.away_coach) == []
 
 
-def test_confirmation_is_requested_once_when_a_report_changes(api):
+def test_confirmation_is_requested_once_when_report_changes(api):
     match = create_ended_match(api)
 
     with open_socket(match.away_coach) as socket:
@@ -37,7 +37,7 @@ def test_confirmation_is_requested_once_when_a_report_changes(api):
         assert len(socket.list_events("result.requested")) == 1
 
 
-def test_opponent_sees_the_latest_report(api):
+def test_opponent_sees_latest_report(api):
     match = create_ended_match(api)
     report_score(match.home_coach, match.id, 2, 0)
 
@@ -47,20 +47,20 @@ def test_opponent_sees_the_latest_report(api):
     assert (report["homeScore"], report["awayScore"]) == (3, 1)
 
 
-def test_equal_reports_confirm_the_score(api):
+def test_equal_reports_confirm_score(api):
     detail = report_scores(create_ended_match(api), (2, 0), (2, 0))
 
     assert get_result(detail) == ("confirmed", 2, 0)
 
 
-def test_different_reports_dispute_the_match(api):
+def test_different_reports_dispute_match(api):
     assert report_scores(create_ended_match(api), (2, 0), (2, 1))["state"] == "disputed"
 
 
 @pytest.mark.parametrize(
     ("away_report", "expected_kind"), [((2, 0), "result_confirmed"), ((2, 1), "result_disputed")]
 )
-def test_second_report_notifies_the_first_coach_once(api, away_report, expected_kind):
+def test_second_report_notifies_first_coach_once(api, away_report, expected_kind):
     match = create_ended_match(api)
     report_scores(match, (2, 0), away_report)
 
@@ -69,7 +69,7 @@ def test_second_report_notifies_the_first_coach_once(api, away_report, expected_
     assert list_notification_kinds(match.home_coach) == [expected_kind]
 
 
-def test_agreement_after_a_dispute_confirms_the_score(api):
+def test_agreement_after_dispute_confirms_score(api):
     match = create_ended_match(api)
     report_scores(match, (2, 0), (2, 1))
 
@@ -79,11 +79,11 @@ def test_agreement_after_a_dispute_confirms_the_score(api):
 
 
 @pytest.mark.parametrize(("score", "expected"), [((0, 0), False), ((1, 0), True)])
-def test_confirmed_score_is_compared_with_the_goals(api, score, expected):
+def test_confirmed_score_is_compared_with_goals(api, score, expected):
     assert report_scores(create_ended_match(api), score, score)["scoreDiffersFromGoals"] is expected
 
 
-def test_report_ends_a_match_that_nobody_started(api):
+def test_report_ends_match_that_nobody_started(api):
     match = create_match(api, kickoff=START_TIME)
 
     assert report_score(match.home_coach, match.id, 1, 1).json()["state"] == "ended"
@@ -98,7 +98,7 @@ def test_report_ends_a_match_that_nobody_started(api):
         ({"score": (2, 0)}, "match_confirmed"),
     ],
 )
-def test_report_outside_the_result_review_is_rejected(api, columns, expected_code):
+def test_report_outside_result_review_is_rejected(api, columns, expected_code):
     match = create_match(api, **columns)
 
     assert get_error(report_score(match.home_coach, match.id, 1, 1)) == (409, expected_code)
@@ -112,14 +112,14 @@ def test_result_can_be_confirmed_after_72_hours(api):
     assert report_scores(match, (1, 0), (1, 0))["state"] == "confirmed"
 
 
-def test_blocked_coaches_can_confirm_a_result(api):
+def test_blocked_coaches_can_confirm_result(api):
     match = create_ended_match(api)
     insert_block(match.home_coach, match.away_coach)
 
     assert report_scores(match, (1, 0), (1, 0))["state"] == "confirmed"
 
 
-def test_concurrent_equal_reports_confirm_the_score(api):
+def test_concurrent_equal_reports_confirm_score(api):
     match = create_ended_match(api)
 
     with ThreadPoolExecutor() as executor:

@@ -5,7 +5,7 @@ from amical.coaches.models import Coach
 from amical.messages.models import Conversation, Message
 from tests.factories.coaches import create_coach, insert_block
 from tests.factories.messages import (
-    create_correspondents,
+    create_coach_pair,
     list_message_texts,
     mark_conversation_read,
     send_message,
@@ -25,7 +25,7 @@ def list_two_pages(coach, path):
 
 
 def test_conversation_shows_other_coach_and_their_club(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     create_team(karim)
     create_team(sophie, club="FC Vincennes")
     send_message(karim, sophie)
@@ -36,7 +36,7 @@ def test_conversation_shows_other_coach_and_their_club(api):
 
 
 def test_conversation_shows_last_message(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     send_message(karim, sophie)
     last_message = send_message(sophie, karim)
 
@@ -56,7 +56,7 @@ def test_conversations_are_paged_by_latest_message(api):
 
 
 def test_history_is_paged_newest_first(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     first, second, third = (send_message(karim, sophie) for _ in range(3))
 
     pages = list_two_pages(karim, f"/conversations/{sophie.id}/messages")
@@ -65,7 +65,7 @@ def test_history_is_paged_newest_first(api):
 
 
 def test_header_is_available_before_first_message(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
 
     header = karim.get(f"/conversations/{sophie.id}").json()
 
@@ -73,7 +73,7 @@ def test_header_is_available_before_first_message(api):
 
 
 def test_unrelated_coach_sees_no_message(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     send_message(karim, sophie)
     unrelated_coach = create_coach(api)
 
@@ -82,7 +82,7 @@ def test_unrelated_coach_sees_no_message(api):
 
 
 def test_conversation_counts_its_received_messages_as_unread(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     for sender in (create_coach(api), sophie, sophie):
         send_message(sender, karim)
     send_message(karim, sophie)
@@ -91,7 +91,7 @@ def test_conversation_counts_its_received_messages_as_unread(api):
 
 
 def test_total_unread_count_covers_all_conversations(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     for sender in (create_coach(api), sophie, sophie):
         send_message(sender, karim)
 
@@ -99,7 +99,7 @@ def test_total_unread_count_covers_all_conversations(api):
 
 
 def test_mark_read_clears_only_own_side_of_that_conversation(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     for sender in (create_coach(api), sophie, sophie):
         send_message(sender, karim)
     send_message(karim, sophie)
@@ -110,7 +110,7 @@ def test_mark_read_clears_only_own_side_of_that_conversation(api):
 
 
 def test_mark_read_updates_other_devices_of_reader(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     send_message(sophie, karim)
     with open_socket(karim) as socket:
         mark_conversation_read(karim, sophie)
@@ -119,7 +119,7 @@ def test_mark_read_updates_other_devices_of_reader(api):
 
 
 def test_block_hides_conversation_from_both_coaches(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     send_message(sophie, karim)
 
     insert_block(karim, sophie)
@@ -128,7 +128,7 @@ def test_block_hides_conversation_from_both_coaches(api):
 
 
 def test_total_unread_count_excludes_blocked_coach(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     send_message(sophie, karim)
 
     insert_block(karim, sophie)
@@ -138,7 +138,7 @@ def test_total_unread_count_excludes_blocked_coach(api):
 
 @pytest.mark.parametrize("path_suffix", ["", "/messages"])
 def test_thread_with_blocking_coach_is_not_found(api, path_suffix):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     send_message(sophie, karim)
 
     insert_block(sophie, karim)
@@ -147,7 +147,7 @@ def test_thread_with_blocking_coach_is_not_found(api, path_suffix):
 
 
 def test_deleting_coach_removes_conversation_and_its_messages(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     send_message(karim, sophie)
     send_message(sophie, karim)
 

@@ -1,5 +1,5 @@
 from tests.factories.coaches import create_coach
-from tests.factories.messages import create_correspondents, mark_conversation_read, send_message
+from tests.factories.messages import create_coach_pair, mark_conversation_read, send_message
 
 
 def list_unread_subject_ids(coach):
@@ -7,7 +7,7 @@ def list_unread_subject_ids(coach):
 
 
 def test_message_notifies_only_recipient(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
 
     send_message(karim, sophie)
 
@@ -26,7 +26,7 @@ def test_message_and_its_replay_send_one_push(api):
 
 
 def test_reading_thread_marks_only_its_notification_read(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     other_sender = create_coach(api)
     send_message(sophie, karim)
     send_message(other_sender, karim)

@@ -5,7 +5,7 @@ import pytest
 
 from tests.factories.coaches import create_coach, insert_block
 from tests.factories.messages import (
-    create_correspondents,
+    create_coach_pair,
     list_message_texts,
     record_sent_messages,
     send_message,
@@ -16,7 +16,7 @@ from tests.harness import START_TIME
 
 
 def test_acknowledgement_carries_stored_message(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
 
     message = send_message(karim, sophie)
 
@@ -26,13 +26,13 @@ def test_acknowledgement_carries_stored_message(api):
 def test_acknowledgement_and_message_repeat_client_id(api):
     client_id = str(uuid4())
 
-    reply = send_message_command(*create_correspondents(api), clientId=client_id)
+    reply = send_message_command(*create_coach_pair(api), clientId=client_id)
 
     assert reply["clientId"] == reply["message"]["clientId"] == client_id
 
 
 def test_message_reaches_sockets_of_both_coaches(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     with open_socket(karim) as sender_socket, open_socket(sophie) as recipient_socket:
         expected_events = [{"type": "message.new", "message": send_message(karim, sophie)}]
 
@@ -42,13 +42,13 @@ def test_message_reaches_sockets_of_both_coaches(api):
 
 def test_message_reaches_no_other_coach(api):
     with open_socket(create_coach(api)) as socket:
-        send_message(*create_correspondents(api))
+        send_message(*create_coach_pair(api))
 
         assert socket.list_events() == []
 
 
 def test_message_of_2000_emoji_is_delivered(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     with open_socket(sophie) as socket:
         send_message(karim, sophie, "🥅" * 2000)
 
@@ -56,7 +56,7 @@ def test_message_of_2000_emoji_is_delivered(api):
 
 
 def test_text_is_trimmed_and_keeps_line_breaks(api):
-    message = send_message(*create_correspondents(api), "  Samedi\n\n10 h <b> ")
+    message = send_message(*create_coach_pair(api), "  Samedi\n\n10 h <b> ")
 
     assert message["text"] == "Samedi\n\n10 h <b>"
 
@@ -71,7 +71,7 @@ def test_text_is_trimmed_and_keeps_line_breaks(api):
     ],
 )
 def test_invalid_text_is_rejected_at_its_field(api, text, code, limit):
-    reply = send_message_command(*create_correspondents(api), text)
+    reply = send_message_command(*create_coach_pair(api), text)
 
     [error] = reply["fieldErrors"]
     assert (error["field"], error["code"], error["limit"]) == ("text", code, limit)
@@ -97,7 +97,7 @@ def test_message_to_inactive_coach_is_rejected(api, columns):
 
 
 def test_block_rejects_messages_in_both_directions(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
 
     insert_block(karim, sophie)
 
@@ -106,7 +106,7 @@ def test_block_rejects_messages_in_both_directions(api):
 
 
 def test_replay_returns_first_message_and_stores_no_other(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     message = send_message(karim, sophie, "first")
 
     assert send_message(karim, sophie, "replay", clientId=message["clientId"]) == message
@@ -114,7 +114,7 @@ def test_replay_returns_first_message_and_stores_no_other(api):
 
 
 def test_replay_notifies_nobody(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     with open_socket(sophie) as socket:
         message = send_message(karim, sophie)
         socket.list_events()
@@ -125,7 +125,7 @@ def test_replay_notifies_nobody(api):
 
 
 def test_client_id_is_scoped_to_sender(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     message = send_message(karim, sophie, "question")
 
     send_message(sophie, karim, "answer", clientId=message["clientId"])
@@ -134,7 +134,7 @@ def test_client_id_is_scoped_to_sender(api):
 
 
 def test_message_121_in_one_minute_is_rate_limited(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     record_sent_messages(karim, message_count=119)
     send_message(karim, sophie)
 
@@ -144,7 +144,7 @@ def test_message_121_in_one_minute_is_rate_limited(api):
 
 
 def test_rate_limit_resets_after_one_minute(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     record_sent_messages(karim, message_count=120)
 
     api.clock.advance(minutes=1)
@@ -153,7 +153,7 @@ def test_rate_limit_resets_after_one_minute(api):
 
 
 def test_replay_is_not_rate_limited(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     record_sent_messages(karim, message_count=119)
     message = send_message(karim, sophie)
 
@@ -161,7 +161,7 @@ def test_replay_is_not_rate_limited(api):
 
 
 def test_concurrent_first_messages_share_one_conversation(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
 
     with ThreadPoolExecutor() as executor:
         list(executor.map(send_message, [karim, sophie], [sophie, karim]))
@@ -171,7 +171,7 @@ def test_concurrent_first_messages_share_one_conversation(api):
 
 
 def test_messages_keep_commit_order_when_clock_moves_backwards(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     send_message(karim, sophie, "question")
 
     api.clock.advance(seconds=-5)

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 from tests.factories.coaches import create_coach
 from tests.factories.matches import create_ended_match, create_match, report_score
-from tests.factories.messages import create_correspondents, send_message_command
+from tests.factories.messages import create_coach_pair, send_message_command
 from tests.factories.notifications import list_notification_kinds
 from tests.factories.scenarios import create_open_items, list_open_item_kinds
 from tests.harness import get_error
@@ -70,7 +70,7 @@ def test_score_reports_work_after_blocking(api):
 
 
 def test_repeated_block_is_listed_once(api):
-    coach, other_coach = create_correspondents(api)
+    coach, other_coach = create_coach_pair(api)
 
     block_coach(coach, other_coach)
     block_coach(coach, other_coach)
@@ -79,7 +79,7 @@ def test_repeated_block_is_listed_once(api):
 
 
 def test_blocked_coach_does_not_see_block(api):
-    coach, other_coach = create_correspondents(api)
+    coach, other_coach = create_coach_pair(api)
 
     block_coach(coach, other_coach)
 
@@ -87,7 +87,7 @@ def test_blocked_coach_does_not_see_block(api):
 
 
 def test_second_page_holds_older_block(api):
-    coach, first_blocked = create_correspondents(api)
+    coach, first_blocked = create_coach_pair(api)
     block_coach(coach, first_blocked)
     block_coach(coach, create_coach(api))
 
@@ -97,7 +97,7 @@ def test_second_page_holds_older_block(api):
 
 
 def test_unblocking_allows_messages_again(api):
-    coach, other_coach = create_correspondents(api)
+    coach, other_coach = create_coach_pair(api)
     block_coach(coach, other_coach)
 
     unblock_coach(coach, other_coach)
@@ -106,7 +106,7 @@ def test_unblocking_allows_messages_again(api):
 
 
 def test_blocked_coach_cannot_remove_block(api):
-    coach, other_coach = create_correspondents(api)
+    coach, other_coach = create_coach_pair(api)
     block_coach(coach, other_coach)
 
     unblock_coach(other_coach, coach)

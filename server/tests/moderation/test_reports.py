@@ -6,7 +6,7 @@ from sqlalchemy import select
 from amical.moderation.models import AbuseReport
 from tests.factories.announcements import create_announcement, create_opponent
 from tests.factories.coaches import create_coach, insert_block
-from tests.factories.messages import create_correspondents, send_message
+from tests.factories.messages import create_coach_pair, send_message
 from tests.factories.scenarios import report_abuse
 from tests.harness import get_error
 
@@ -34,7 +34,7 @@ def test_mail_quotes_reported_announcement(api):
 
 
 def test_mail_quotes_reported_conversation_only(api):
-    reporter, reported_coach = create_correspondents(api)
+    reporter, reported_coach = create_coach_pair(api)
     send_message(reported_coach, reporter, "Message signalé")
     send_message(reported_coach, create_coach(api), "Autre conversation")
 
@@ -46,14 +46,14 @@ def test_mail_quotes_reported_conversation_only(api):
 
 
 def test_blocked_coach_can_report_blocker(api):
-    reporter, reported_coach = create_correspondents(api)
+    reporter, reported_coach = create_coach_pair(api)
     insert_block(reported_coach, reporter)
 
     assert report_abuse(reporter, "coach", reported_coach.id).status_code == 204
 
 
 def test_retried_report_is_mailed_once(api):
-    reporter, reported_coach = create_correspondents(api)
+    reporter, reported_coach = create_coach_pair(api)
     client_id = str(uuid4())
 
     for _ in range(2):
@@ -70,7 +70,7 @@ def test_unknown_subject_is_not_found(api, subject_type):
 
 
 def test_eleventh_report_of_day_is_refused(api):
-    reporter, reported_coach = create_correspondents(api)
+    reporter, reported_coach = create_coach_pair(api)
     for _ in range(10):
         report_abuse(reporter, "coach", reported_coach.id).raise_for_status()
 
@@ -78,7 +78,7 @@ def test_eleventh_report_of_day_is_refused(api):
 
 
 def test_report_is_pruned_after_one_year(api):
-    reporter, reported_coach = create_correspondents(api)
+    reporter, reported_coach = create_coach_pair(api)
     report_abuse(reporter, "coach", reported_coach.id).raise_for_status()
     api.clock.advance(days=365)
 

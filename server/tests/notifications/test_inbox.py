@@ -6,7 +6,7 @@ import pytest
 from amical.core.localization import Language
 from amical.notifications.models import NotificationKind
 from tests.factories.coaches import create_coach, insert_block
-from tests.factories.messages import create_correspondents, send_message
+from tests.factories.messages import create_coach_pair, send_message
 from tests.factories.notifications import list_notification_kinds, list_notifications, notify_coach
 from tests.harness import get_error
 
@@ -18,7 +18,7 @@ def get_unread_count(coach):
 
 
 def create_notified_coach(api, notification_count=1, **arguments):
-    coach, actor = create_correspondents(api)
+    coach, actor = create_coach_pair(api)
     for _ in range(notification_count):
         notify_coach(coach, actor, **arguments)
     return coach
@@ -70,7 +70,7 @@ def test_braces_in_actor_name_stay_text(api):
 
 
 def test_second_page_holds_oldest_notification(api):
-    coach, actor = create_correspondents(api)
+    coach, actor = create_coach_pair(api)
     subject_ids = [notify_coach(coach, actor) for _ in range(3)]
     cursor = coach.get("/notifications", params={"limit": 2}).json()["nextCursor"]
 
@@ -104,7 +104,7 @@ def test_notification_of_other_coach_is_not_found(api):
 
 
 def test_messages_of_one_sender_share_unread_notification(api):
-    coach, sender = create_correspondents(api)
+    coach, sender = create_coach_pair(api)
 
     send_message(sender, coach)
     send_message(sender, coach)
@@ -113,7 +113,7 @@ def test_messages_of_one_sender_share_unread_notification(api):
 
 
 def test_message_after_reading_gives_new_notification(api):
-    coach, sender = create_correspondents(api)
+    coach, sender = create_coach_pair(api)
     send_message(sender, coach)
     coach.post("/notifications/read")
 
@@ -123,7 +123,7 @@ def test_message_after_reading_gives_new_notification(api):
 
 
 def test_blocked_actor_cannot_notify(api):
-    coach, actor = create_correspondents(api)
+    coach, actor = create_coach_pair(api)
     insert_block(coach, actor)
 
     notify_coach(coach, actor)
@@ -132,7 +132,7 @@ def test_blocked_actor_cannot_notify(api):
 
 
 def test_block_hides_notification_that_opens_blocked_coach(api):
-    coach, sender = create_correspondents(api)
+    coach, sender = create_coach_pair(api)
     send_message(sender, coach)
 
     insert_block(coach, sender)
@@ -152,7 +152,7 @@ def test_notification_is_pruned_after_retention(api, day_count, expected_count):
 
 @pytest.mark.parametrize("kind", ["announcement_posted", "interest_received", "challenge_received"])
 def test_block_hides_notification_about_open_item_of_blocked_coach(api, kind):
-    coach, actor = create_correspondents(api)
+    coach, actor = create_coach_pair(api)
     notify_coach(coach, actor, kind)
 
     insert_block(coach, actor)

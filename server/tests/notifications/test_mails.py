@@ -3,7 +3,7 @@ import pytest
 from amical.notifications.service import SEND_NOTIFICATION_MAIL_JOB
 from tests.factories.accounts import get_latest_link
 from tests.factories.coaches import create_coach
-from tests.factories.messages import create_correspondents
+from tests.factories.messages import create_coach_pair
 from tests.factories.notifications import insert_job, list_notifications, notify_coach
 
 
@@ -18,7 +18,7 @@ from tests.factories.notifications import insert_job, list_notifications, notify
     ],
 )
 def test_mail_has_texts_of_notification(api, kind):
-    coach, actor = create_correspondents(api)
+    coach, actor = create_coach_pair(api)
 
     notify_coach(coach, actor, kind)
 
@@ -28,7 +28,7 @@ def test_mail_has_texts_of_notification(api, kind):
 
 
 def test_message_is_not_mailed(api):
-    coach, actor = create_correspondents(api)
+    coach, actor = create_coach_pair(api)
 
     notify_coach(coach, actor, "message_received")
 
@@ -44,7 +44,7 @@ def test_coach_who_disabled_mails_gets_none(api):
 
 
 def test_repeated_job_mails_once(api):
-    coach, actor = create_correspondents(api)
+    coach, actor = create_coach_pair(api)
     notify_coach(coach, actor)
 
     insert_job(api, SEND_NOTIFICATION_MAIL_JOB, list_notifications(coach)[0]["id"])
@@ -53,7 +53,7 @@ def test_repeated_job_mails_once(api):
 
 
 def test_mail_escapes_actor_name(api):
-    coach, actor = create_correspondents(api)
+    coach, actor = create_coach_pair(api)
 
     notify_coach(coach, actor, actor_name="<b>FC</b>")
 
@@ -61,7 +61,7 @@ def test_mail_escapes_actor_name(api):
 
 
 def test_mail_links_to_page_that_opens_app(api):
-    coach, actor = create_correspondents(api)
+    coach, actor = create_coach_pair(api)
     challenge_id = notify_coach(coach, actor, "challenge_received")
 
     page = api.get(get_latest_link(api, coach.email))

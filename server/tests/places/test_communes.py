@@ -13,7 +13,7 @@ def test_table_covers_every_region():
     assert {commune.region for commune in load_communes()} == set(Region)
 
 
-def test_every_commune_has_a_postcode():
+def test_every_commune_has_postcode():
     assert all(commune.postcodes for commune in load_communes())
 
 

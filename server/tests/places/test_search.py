@@ -81,7 +81,7 @@ def test_result_keeps_postcode_of_query():
     assert search_first_result("93210 Saint-Denis").postcode == "93210"
 
 
-def test_post_office_box_is_not_a_postcode():
+def test_post_office_box_is_not_postcode():
     assert search_first_result("BP 93100, Nantes").address == "BP 93100, Nantes"
 
 
@@ -172,7 +172,7 @@ def test_address_includes_department_when_homonyms_exceed_limit():
     assert search_first_result("ste colombe 05").address == "Sainte-Colombe (05)"
 
 
-def test_searching_an_address_again_offers_the_same_result():
+def test_searching_address_again_offers_same_result():
     for commune in load_communes()[::25]:
         result = search_first_result(f"Stade Jean Bouin, {commune.postcodes[0]} {commune.name}")
 

@@ -4,7 +4,7 @@ import pytest
 
 from tests.factories.accounts import sign_in
 from tests.factories.coaches import create_coach
-from tests.factories.messages import create_correspondents
+from tests.factories.messages import create_coach_pair
 from tests.factories.sockets import get_rejection, open_socket
 
 
@@ -37,7 +37,7 @@ def test_sign_out_keeps_socket_of_another_session_open(api):
 
 
 def test_command_after_token_expiry_is_rejected_with_401(api):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     with open_socket(karim) as socket:
         api.clock.advance(days=366)
 

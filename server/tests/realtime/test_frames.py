@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from tests.factories.coaches import create_coach
 from tests.factories.messages import (
-    create_correspondents,
+    create_coach_pair,
     list_message_texts,
 )
 from tests.factories.sockets import get_rejection, open_socket
@@ -74,7 +74,7 @@ def test_rejection_of_invalid_command_repeats_client_id(socket, command_type):
     ],
 )
 def test_failed_commit_is_rejected_with_5xx(api, error, expected_rejection):
-    karim, sophie = create_correspondents(api)
+    karim, sophie = create_coach_pair(api)
     with open_socket(karim) as socket:
 
         @event.listens_for(Session, "before_commit", once=True)

@@ -11,7 +11,7 @@ def get_lineup(coach, match):
     return {player["name"]: player["played"] for player in players}
 
 
-def test_lineup_replaces_the_previous_one(api):
+def test_lineup_replaces_previous_one(api):
     match = create_ended_match(api)
     ines, noah = match.home_team["players"]
     replace_lineup(match.home_coach, match.id, [ines])
@@ -21,7 +21,7 @@ def test_lineup_replaces_the_previous_one(api):
     assert get_lineup(match.home_coach, match) == {"Inès": False, "Noah": True}
 
 
-def test_each_coach_has_a_separate_lineup(api):
+def test_each_coach_has_separate_lineup(api):
     match = create_ended_match(api)
     replace_lineup(match.away_coach, match.id, match.away_team["players"])
 

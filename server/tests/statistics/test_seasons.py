@@ -53,7 +53,7 @@ def test_season_sums_home_and_away_goals(api):
     assert (season["goalsFor"], season["goalsAgainst"]) == (5, 1)
 
 
-def test_unconfirmed_match_is_outside_the_season(api):
+def test_unconfirmed_match_is_outside_season(api):
     match = create_ended_match(api)
     empty_season = get_season(match)
 
@@ -78,13 +78,13 @@ def test_season_runs_from_july_to_june(api, kickoff, expected_count):
     assert get_season(match)["matchCount"] == expected_count
 
 
-def test_start_year_selects_an_earlier_season(api):
+def test_start_year_selects_earlier_season(api):
     match = create_match(api, kickoff=START_TIME.replace(year=2026), score=(1, 0))
 
     assert get_season(match, startYear=2025)["matchCount"] == 1
 
 
-def test_recent_form_has_the_last_five_outcomes(api):
+def test_recent_form_has_last_five_outcomes(api):
     match = create_match(api)
     for day, score in enumerate([(0, 1), (1, 0), (1, 0), (1, 0), (0, 1), (1, 1)], start=1):
         insert_match(api, match.home_team, match.away_team, START_TIME.replace(day=day), score)
@@ -115,7 +115,7 @@ def test_players_with_fewest_matches_come_first(api):
     assert list_counts(get_season(match)["players"], "matchCount") == [("Noah", 0), ("Inès", 1)]
 
 
-def test_season_of_an_opponent_is_not_found(api):
+def test_season_of_opponent_is_not_found(api):
     match = create_match(api)
 
     response = match.away_coach.get(f"/teams/{match.home_team['id']}/season")
@@ -124,7 +124,7 @@ def test_season_of_an_opponent_is_not_found(api):
 
 
 @pytest.mark.parametrize(("lineup_size", "expected"), [(0, []), (1, [("Noah", 0)]), (2, [])])
-def test_least_used_players_are_below_the_squad_average(api, lineup_size, expected):
+def test_least_used_players_are_below_squad_average(api, lineup_size, expected):
     match = create_match(api)
     played_match_id = insert_match(api, match.home_team, match.away_team, START_TIME, (0, 0))
     replace_lineup(match.home_coach, played_match_id, match.home_team["players"][:lineup_size])

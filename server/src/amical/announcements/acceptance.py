@@ -9,10 +9,10 @@ from amical.announcements.cancellation import close_pending_interests
 from amical.announcements.models import Announcement, AnnouncementStatus, InterestStatus
 from amical.announcements.notifications import notify_team_action
 from amical.matches.models import Match, Side, SourceType
+from amical.matches.notifications import publish_match_update
 from amical.matches.pairing import check_pairing
 from amical.matches.schedule import Schedule
 from amical.matches.service import build_match
-from amical.matches.updates import publish_match_update
 from amical.notifications.models import NotificationKind
 from amical.teams.access import get_visible_team
 from amical.teams.models import Team

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from amical.announcements import feed, interests, own_lists, service
+from amical.announcements import feed, interests, queries, service
 from amical.announcements.detail import get_announcement_detail
 from amical.announcements.feed import AnnouncementSort, FeedQuery
 from amical.announcements.schemas import (
@@ -116,11 +116,11 @@ async def withdraw_interest(
 async def list_own_announcements(
     session: Session, coach_id: CurrentCoachId, now: Now, paging: Paging
 ) -> Page[AnnouncementCard]:
-    return await own_lists.list_own_announcements(session, coach_id, paging, now)
+    return await queries.list_own_announcements(session, coach_id, paging, now)
 
 
 @router.get("/me/interests")
 async def list_own_interests(
     session: Session, coach_id: CurrentCoachId, now: Now, paging: Paging
 ) -> Page[SentInterest]:
-    return await own_lists.list_own_interests(session, coach_id, paging, now)
+    return await queries.list_own_interests(session, coach_id, paging, now)

@@ -13,7 +13,7 @@ from amical.coaches.models import Coach
 from amical.coaches.schemas import OwnCoach
 from amical.coaches.service import lock_coach
 from amical.core.context import AppContext
-from amical.core.rate_limits import RateLimit, consume_rate_limit, refund_rate_limit
+from amical.core.rate_limits import RateLimit, consume_rate_limit, decrement_rate_limit
 
 FAILED_SIGN_INS_PER_EMAIL = RateLimit("failed_sign_ins_per_email", 10, timedelta(minutes=15))
 FAILED_SIGN_INS_PER_IP = RateLimit("failed_sign_ins_per_ip", 100, timedelta(minutes=15))
@@ -25,7 +25,7 @@ async def verify_credentials(
     """Return the coach that `credentials` identify, within the limits on failed sign-ins.
 
     The attempt is counted in its own transaction, which a failure must not roll back, and is
-    refunded on success. No connection is held while the password is hashed.
+    subtracted on success. No connection is held while the password is hashed.
     """
     now = context.clock.now()
     limits = [(FAILED_SIGN_INS_PER_EMAIL, credentials.email), (FAILED_SIGN_INS_PER_IP, ip_address)]
@@ -40,7 +40,7 @@ async def verify_credentials(
 
     async with context.database.begin_transaction() as session:
         for limit, subject in limits:
-            await refund_rate_limit(session, limit, subject)
+            await decrement_rate_limit(session, limit, subject)
     return coach
 
 

@@ -9,7 +9,7 @@ from amical.challenges.models import Challenge
 from amical.core.errors import NotFoundError
 from amical.matches.access import build_team_filter, lock_matches
 from amical.matches.models import Match, MatchState
-from amical.matches.updates import publish_match_update
+from amical.matches.notifications import publish_match_update
 from amical.teams.models import Team
 
 

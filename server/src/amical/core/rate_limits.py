@@ -67,7 +67,7 @@ async def consume_rate_limit(
         )
 
 
-async def refund_rate_limit(session: AsyncSession, limit: RateLimit, subject: str) -> None:
+async def decrement_rate_limit(session: AsyncSession, limit: RateLimit, subject: str) -> None:
     """Subtract one hit of `subject`."""
     await session.execute(
         update(RateLimitCounter)

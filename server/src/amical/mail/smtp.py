@@ -12,7 +12,7 @@ from amical.core.settings import ProductionSettings, SmtpSecurity
 
 logger = logging.getLogger(__name__)
 
-# The replies to RCPT TO that blame the address. Other 5xx replies, such as 530 (authentication
+# The replies to RCPT TO that reject the address. Other 5xx replies, such as 530 (authentication
 # required) and 554 (relay denied), end once the operator corrects the settings.
 PERMANENT_REFUSAL_CODES = {501, 550, 551, 552, 553, 556}
 

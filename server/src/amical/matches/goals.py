@@ -11,9 +11,9 @@ from amical.matches.access import build_coach_filter, lock_own_match
 from amical.matches.duplicates import has_duplicate
 from amical.matches.errors import GoalLimitError
 from amical.matches.models import IN_PROGRESS_STATES, Goal, Match, Side
+from amical.matches.notifications import publish_match_update
 from amical.matches.schemas import MAX_SCORE, GoalInput
 from amical.matches.transitions import build_state_error, compute_minute, read_clock
-from amical.matches.updates import publish_match_update
 from amical.teams.models import Player
 
 _SELECT_GOAL_ID = select(Goal.id).where(

@@ -13,8 +13,8 @@ from amical.matches.models import (
     Match,
     MatchState,
 )
+from amical.matches.notifications import notify_opponent
 from amical.matches.transitions import MAX_MATCH_DURATION, end_clock
-from amical.matches.updates import notify_opponent
 from amical.notifications.models import NotificationKind
 from amical.outbox.service import CronJob
 

@@ -10,8 +10,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from amical.matches import transitions
 from amical.matches.access import lock_own_match
 from amical.matches.models import IN_PROGRESS_STATES, Match
+from amical.matches.notifications import publish_match_update
 from amical.matches.transitions import MatchClock
-from amical.matches.updates import publish_match_update
 
 Transition = Callable[[MatchClock, datetime], MatchClock]
 

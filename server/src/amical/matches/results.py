@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from amical.events.service import EventType, publish_event
 from amical.matches.access import lock_own_match
 from amical.matches.models import Match, MatchState, MatchTeam
+from amical.matches.notifications import notify_opponent, publish_match_update
 from amical.matches.schemas import ScoreReportInput
 from amical.matches.transitions import (
     build_state_error,
@@ -15,7 +16,6 @@ from amical.matches.transitions import (
     compute_outcome,
     read_clock,
 )
-from amical.matches.updates import notify_opponent, publish_match_update
 from amical.notifications.models import NotificationKind
 
 

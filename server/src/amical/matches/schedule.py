@@ -8,7 +8,7 @@ from sqlalchemy.orm import Mapped
 
 from amical.core.schemas import Address, RequestModel, ResponseModel
 from amical.matches.errors import KickoffInPastError, KickoffTooFarError, NonexistentTimeError
-from amical.places.locations import Latitude, Longitude, resolve_commune
+from amical.places.coordinates import Latitude, Longitude, resolve_commune
 from amical.places.regions import get_time_zone
 
 MAX_DAYS_AHEAD = 180

@@ -7,9 +7,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from amical.matches.access import build_team_filter, lock_matches, lock_own_match
 from amical.matches.models import Match, MatchState, MatchTeam, Side, SourceType
+from amical.matches.notifications import notify_opponent, publish_match_update
 from amical.matches.schedule import Schedule
 from amical.matches.transitions import build_state_error
-from amical.matches.updates import notify_opponent, publish_match_update
 from amical.notifications.models import NotificationKind
 from amical.teams.models import Team
 from amical.teams.schemas import TeamSummary

@@ -11,7 +11,7 @@ from amical.notifications.mails import send_notification_mail
 from amical.notifications.models import Notification, NotificationKind
 from amical.notifications.push import send_push, send_push_batch
 from amical.outbox.service import CronJob, JobHandler
-from amical.places.locations import resolve_commune
+from amical.places.coordinates import resolve_commune
 from amical.teams.models import Team
 
 NOTIFICATION_RETENTION = timedelta(days=60)

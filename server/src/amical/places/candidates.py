@@ -67,7 +67,7 @@ def _find_name_candidates(
             yield Candidate(entry, Span(MatchKind.NAME, start, end))
         is_selective = query.tokens[start].starts_segment or len(key) >= _MIN_PREFIX_LENGTH
         if key and end == len(query.tokens) and is_selective:
-            for entry in _select_likeliest(names.find_by_prefix(key), query, region, limit):
+            for entry in _select_top_entries(names.find_by_prefix(key), query, region, limit):
                 yield Candidate(entry, Span(MatchKind.NAME_PREFIX, start, end))
 
 
@@ -115,11 +115,11 @@ def _find_postcode_candidates(
     # After other text, two digits are more likely a street number or a department.
     if not prefix.isdigit() or len(prefix) < (2 if end == 1 else _MIN_PREFIX_LENGTH):
         return []
-    entries = _select_likeliest(postcodes.find_by_prefix(prefix), query, region, limit)
+    entries = _select_top_entries(postcodes.find_by_prefix(prefix), query, region, limit)
     return [Candidate(entry, Span(MatchKind.POSTCODE, end - 1, end)) for entry in entries]
 
 
-def _select_likeliest(
+def _select_top_entries(
     entries: list[IndexEntry], query: ParsedQuery, region: Region | None, limit: int
 ) -> list[IndexEntry]:
     """Bound the number of entries to score: a short prefix matches thousands."""

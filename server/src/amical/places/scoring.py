@@ -48,7 +48,7 @@ def score_candidates(query: ParsedQuery, candidates: list[Candidate]) -> list[Sc
     ]
     scored_candidates = []
     for span, span_candidates in candidates_by_span.items():
-        if not _is_plausible(query.tokens, span):
+        if not _is_valid_span(query.tokens, span):
             continue
         penalty = _NESTED_NAME_PENALTY if _is_nested(span, name_spans) else 0
         remaining_key = query.build_key(span.end)
@@ -63,7 +63,7 @@ def score_candidates(query: ParsedQuery, candidates: list[Candidate]) -> list[Sc
     return scored_candidates
 
 
-def _is_plausible(tokens: list[Token], span: Span) -> bool:
+def _is_valid_span(tokens: list[Token], span: Span) -> bool:
     """Reject the commune of Rue in "rue Hoche", and inexact names inside a street name."""
     kind, start, end = span
     if kind is MatchKind.NAME:

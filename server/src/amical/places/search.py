@@ -52,9 +52,9 @@ def _rank_candidates(
         return scored.score, is_regional_homonym, compute_weight(entry, region) * factor
 
     min_score = max((scored.score for scored in candidates), default=0) - _SCORE_MARGIN
-    contenders = [scored for scored in candidates if scored.score >= min_score]
+    top_candidates = [scored for scored in candidates if scored.score >= min_score]
     best_by_code: dict[str, ScoredCandidate] = {}
-    for scored in sorted(contenders, key=build_rank_key, reverse=True):
+    for scored in sorted(top_candidates, key=build_rank_key, reverse=True):
         best_by_code.setdefault(scored.candidate.entry.commune.code, scored)
     # A town's short name may rank above a village's full name, but must not push it past `limit`.
     selection = sorted(

@@ -61,7 +61,7 @@ async def _exchange_frames(
     """Return when the client disconnects or `subscription` gets a close code."""
     async with asyncio.TaskGroup() as group:
         tasks = [
-            group.create_task(_answer_frames(websocket, context, token)),
+            group.create_task(_reply_to_frames(websocket, context, token)),
             group.create_task(_send_events(websocket, subscription)),
         ]
         await asyncio.wait(
@@ -71,8 +71,8 @@ async def _exchange_frames(
             task.cancel()
 
 
-async def _answer_frames(websocket: WebSocket, context: AppContext, token: str) -> None:
-    """Answer one frame at a time, so that the commands of a socket run in order."""
+async def _reply_to_frames(websocket: WebSocket, context: AppContext, token: str) -> None:
+    """Reply to one frame at a time, so that the commands of a socket run in order."""
     with suppress(*_DISCONNECT_ERRORS):
         while (message := await websocket.receive())["type"] == "websocket.receive":
             reply = await handle_frame(context, token, message.get("text"))

@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 from pydantic import Field, StringConstraints
 
 from amical.core.schemas import SINGLE_LINE, Address, Name, Note, RequestModel, ResponseModel
-from amical.places.locations import Latitude, Longitude
+from amical.places.coordinates import Latitude, Longitude
 from amical.places.regions import Region
 from amical.teams.models import Category, Gender, KitColor, Level, SidePreference, Sport, Weekday
 

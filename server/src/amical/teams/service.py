@@ -9,7 +9,7 @@ from amical.coaches.models import Coach
 from amical.coaches.service import lock_coach
 from amical.core.columns import fetch_items, list_schema_columns, nest_schema_columns, select_json
 from amical.core.pagination import Page
-from amical.places.locations import resolve_commune
+from amical.places.coordinates import resolve_commune
 from amical.teams.access import get_own_team
 from amical.teams.errors import DuplicateNumberError, TeamLimitError
 from amical.teams.models import Player, Team, Weekday
