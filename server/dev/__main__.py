@@ -3,7 +3,6 @@
 import argparse
 import asyncio
 import logging
-import signal
 import sys
 from datetime import UTC, datetime
 
@@ -12,7 +11,7 @@ from sqlalchemy.exc import OperationalError
 
 from amical.core.schemas import MAX_BODY_BYTES
 from dev.app import create_dev_app
-from dev.databases import create_temporary_database, prepare_database
+from dev.databases import prepare_database
 from dev.seed import seed_database
 from dev.seed.coaches import TEST_LOGIN_EMAILS, TEST_PASSWORD
 from dev.settings import API_PORT, DATABASE_URL, create_dev_settings
@@ -37,22 +36,12 @@ def main() -> None:
     parser = argparse.ArgumentParser(description="Run the API with stand-in adapters.")
     parser.add_argument("--host", default="127.0.0.1", help="interface to listen on")
     parser.add_argument(
-        "--temporary-database", action="store_true", help="use a new database and drop it on exit"
-    )
-    parser.add_argument(
         "--prepare-only", action="store_true", help="create and migrate the database, then exit"
     )
     arguments = parser.parse_args()
-    # uvicorn raises SIGTERM again after its shutdown; exiting normally drops the database.
-    signal.signal(signal.SIGTERM, lambda *_: sys.exit())
     try:
-        if arguments.prepare_only:
-            prepare_database(DATABASE_URL)
-        elif arguments.temporary_database:
-            with create_temporary_database() as database_url:
-                run_dev_server(database_url, arguments.host)
-        else:
-            prepare_database(DATABASE_URL)
+        prepare_database(DATABASE_URL)
+        if not arguments.prepare_only:
             run_dev_server(DATABASE_URL, arguments.host)
     except OperationalError as error:
         reason = str(error.orig).splitlines()[0]
