@@ -1,4 +1,4 @@
-import { type CoachProfile, useGetCoachProfileQuery } from "@amical/api-client";
+import type { CoachProfile } from "@amical/api-client";
 import { Screen, ScreenScroll, SkeletonBlock, SkeletonCards, YStack } from "@amical/ui";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
@@ -12,6 +12,7 @@ import { usePullToRefresh } from "../../components/usePullToRefresh";
 import { useAppSelector } from "../../store/hooks";
 import { selectSession } from "../../store/session";
 import { ModerationMenuButton } from "../moderation/ModerationMenuButton";
+import { useCoachProfile } from "../teams/useCoachProfile";
 import { CoachActions } from "./CoachActions";
 import { CoachHeading, CoachHeadingSkeleton } from "./CoachHeading";
 import { CoachTeamList } from "./CoachTeamList";
@@ -20,7 +21,7 @@ import { GroundCard, MAP_HEIGHT } from "./GroundCard";
 export function CoachScreen(): ReactNode {
   const { t } = useTranslation();
   const { id, teamId } = useLocalSearchParams<{ id: string; teamId?: string }>();
-  const query = useGetCoachProfileQuery({ id });
+  const query = useCoachProfile(id);
   return (
     <QueryScreen query={query} skeleton={<CoachSkeleton />} notFoundTitle={t("coaches.notFound")}>
       {(coach) => (

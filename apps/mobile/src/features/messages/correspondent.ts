@@ -9,10 +9,11 @@ export function selectCorrespondent(state: RootState, coachId: string): CoachSum
   const conversations = conversationPages
     .select()(state)
     .data?.pages.flatMap(({ items }) => items);
+  const profileArgs = api.util.selectCachedArgsForQuery(state, "getCoachProfile");
   const matchArgs = api.util.selectCachedArgsForQuery(state, "getMatch");
   const coaches = [
     getConversation.select({ coachId })(state).data?.coach,
-    getCoachProfile.select({ id: coachId })(state).data,
+    ...profileArgs.map((arg) => getCoachProfile.select(arg)(state).data),
     ...(conversations ?? []).map(({ coach }) => coach),
     ...matchArgs.map((arg) => getMatch.select(arg)(state).data?.opponentCoach ?? undefined),
   ];

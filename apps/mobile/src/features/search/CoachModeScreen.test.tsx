@@ -1,5 +1,5 @@
 import type { PageCoachSearchResult, PageTeamSearchResult, SavedAlert } from "@amical/api-client";
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { http, HttpResponse } from "msw";
 
 import { buildOtherCoach, OTHER_COACH_ID } from "../../../tests/factories/coaches";
@@ -21,6 +21,7 @@ import {
   mockRouteError,
   server,
 } from "../../../tests/server";
+import { feedFiltersChanged } from "../../store/feedFilters";
 import { CoachModeScreen } from "./CoachModeScreen";
 
 const INITIAL_RESULT = "FC Vincennes · U13 B";
@@ -63,6 +64,15 @@ describe("results", () => {
 
     expect(screen.getByText("Nearest first")).toBeOnTheScreen();
     expect(screen.getByText("Sophie Martin · 3 km")).toBeOnTheScreen();
+  });
+
+  it("are measured from the team that is selected in Match mode", async () => {
+    mockRoute("get", "/me/teams", buildPage([buildOwnTeam(), buildOwnTeam({ id: "second-team" })]));
+    const { store, getLastQueryString } = await renderResults();
+
+    await act(async () => store.dispatch(feedFiltersChanged({ teamId: "second-team" })));
+
+    await waitFor(() => expect(getLastQueryString()).toBe("?teamId=second-team"));
   });
 
   it("show the commune to a coach without a team", async () => {

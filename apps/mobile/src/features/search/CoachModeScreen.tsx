@@ -9,6 +9,7 @@ import { PagedList } from "../../components/PagedList";
 import { ScreenTitle } from "../../components/ScreenTitle";
 import { useIsOffline } from "../../store/hooks";
 import { useOwnTeams } from "../teams/useOwnTeams";
+import { useSelectedTeam } from "../teams/useSelectedTeam";
 import { FilterSheet } from "./FilterSheet";
 import { ActiveFilterChips, SearchBar } from "./SearchBar";
 import { DEFAULT_FILTERS } from "./searchFilters";
@@ -80,6 +81,8 @@ export function CoachModeScreen(): ReactNode {
 function useOrderTitle(searchText: string): string {
   const { t } = useTranslation();
   const hasNoTeam = useOwnTeams().currentData?.length === 0;
+  const selectedTeam = useSelectedTeam();
   if (searchText) return t("search.order.similarity");
+  if (selectedTeam) return t("search.order.distanceFromTeam", { team: selectedTeam.name });
   return hasNoTeam ? t("search.order.region") : t("search.order.distance");
 }

@@ -2,6 +2,7 @@ import { type CoachSearchResult, useSearchPagesInfiniteQuery } from "@amical/api
 
 import type { PagedQuery } from "../../components/query";
 import { useDebouncedValue } from "../../lib/useDebouncedValue";
+import { useSelectedTeam } from "../teams/useSelectedTeam";
 import type { SearchFilters } from "./searchFilters";
 
 type SearchResults = {
@@ -13,7 +14,12 @@ type SearchResults = {
 /** Searches as the coach types. Each search has its own cache entry, so responses cannot race. */
 export function useSearchResults(searchText: string, filters: SearchFilters): SearchResults {
   const debouncedText = useDebouncedValue(searchText);
-  const query = useSearchPagesInfiniteQuery({ ...filters, query: debouncedText || undefined });
+  const teamId = useSelectedTeam()?.id;
+  const query = useSearchPagesInfiniteQuery({
+    ...filters,
+    teamId,
+    query: debouncedText || undefined,
+  });
   // Keeping the previous results while the next ones load avoids a skeleton on each keystroke.
   const previousData = query.currentData || query.error ? undefined : query.data;
   return {
