@@ -3,9 +3,9 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { buildConfirmedMatch, MATCH_ID } from "../../../tests/factories/matches";
 import { INES, NOAH } from "../../../tests/factories/statistics";
-import { OWN_TEAM_ID } from "../../../tests/factories/teams";
+import { buildOwnTeam, OWN_TEAM_ID } from "../../../tests/factories/teams";
 import { pressButton, renderScreen } from "../../../tests/render";
-import { mockNetworkError, mockRoute, mockRouteError } from "../../../tests/server";
+import { buildPage, mockNetworkError, mockRoute, mockRouteError } from "../../../tests/server";
 import { PlayingTimeScreen } from "./PlayingTimeScreen";
 
 const LINEUP_PATH = "/matches/:id/lineup";
@@ -68,9 +68,17 @@ it("omits a ticked player who has left the squad from the next attempt", async (
 });
 
 it("leads to the team form when the team has no players", async () => {
+  mockRoute("get", "/me/teams", buildPage([buildOwnTeam()]));
   const { getPathname } = await renderPlayingTime([]);
 
   await pressButton("Add players");
 
   expect(getPathname()).toBe(`/teams/${OWN_TEAM_ID}/edit`);
+});
+
+it("does not offer Add players for an archived team", async () => {
+  await renderPlayingTime([]);
+  await screen.findByText("This team is archived");
+
+  expect(screen.queryByRole("button", { name: "Add players" })).not.toBeOnTheScreen();
 });

@@ -7,7 +7,9 @@ import { useTranslation } from "react-i18next";
 
 import { QueryScreen } from "../../components/QueryScreen";
 import { ScreenHeader } from "../../components/ScreenHeader";
+import { goBack } from "../../lib/navigation";
 import { getOwnTeam } from "../matches/matchTeams";
+import { useOwnTeams } from "../teams/useOwnTeams";
 import { LineupForm } from "./LineupForm";
 
 export function PlayingTimeScreen(): ReactNode {
@@ -35,19 +37,27 @@ export function PlayingTimeScreen(): ReactNode {
 
 function NoPlayersScreen({ match }: { match: MatchDetail }): ReactNode {
   const { t } = useTranslation();
+  const teamId = getOwnTeam(match).id;
+  const isArchived = useOwnTeams().currentData?.every(({ id }) => id !== teamId);
   return (
     <Screen>
       <ScreenHeader title={t("statistics.playingTime.title")} />
       <ScreenScroll>
         <EmptyState
           icon={Users}
-          title={t("statistics.noPlayers.title")}
-          message={t("statistics.noPlayers.message")}
+          title={t(isArchived ? "statistics.archivedTeam.title" : "statistics.noPlayers.title")}
+          message={t(
+            isArchived ? "statistics.archivedTeam.message" : "statistics.noPlayers.message",
+          )}
         >
-          <Button
-            label={t("statistics.noPlayers.action")}
-            onPress={() => router.navigate(`/teams/${getOwnTeam(match).id}/edit`)}
-          />
+          {isArchived ? (
+            <Button label={t("common.goBack")} onPress={goBack} />
+          ) : (
+            <Button
+              label={t("statistics.noPlayers.action")}
+              onPress={() => router.navigate(`/teams/${teamId}/edit`)}
+            />
+          )}
         </EmptyState>
       </ScreenScroll>
     </Screen>
