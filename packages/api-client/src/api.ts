@@ -7,7 +7,7 @@ const BLOCK_TAGS = [...SCHEDULE_TAGS, "moderation", "search", "messages", "notif
 
 // A generated mutation invalidates its own feature. These ones change other features too.
 export const api = pagedApi.enhanceEndpoints({
-  addTagTypes: ["matchLists"],
+  addTagTypes: ["feed", "matchLists"],
   endpoints: {
     acceptChallenge: { invalidatesTags: SCHEDULE_TAGS },
     acceptInterest: { invalidatesTags: SCHEDULE_TAGS },
@@ -18,9 +18,10 @@ export const api = pagedApi.enhanceEndpoints({
     markConversationRead: { invalidatesTags: ["messages", "notifications"] },
     reportScore: { invalidatesTags: ["matches", "statistics"] },
     unblockCoach: { invalidatesTags: BLOCK_TAGS },
-    updateOwnCoach: { invalidatesTags: ["coaches", "notifications"] },
+    updateOwnCoach: { invalidatesTags: ["coaches", "notifications", "search"] },
     updateTeam: { invalidatesTags: TEAM_TAGS },
 
+    announcementPages: { providesTags: ["announcements", "feed"] },
     // A match event carries the match itself, so it invalidates only the lists.
     matchPages: { providesTags: ["matches", "matchLists"] },
     // A response and a socket event can arrive in either order.

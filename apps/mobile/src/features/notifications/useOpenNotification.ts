@@ -21,7 +21,7 @@ export function useOpenNotification(): (notification: NotificationLink) => void 
   return ({ id, path, readAt }) => {
     if (readAt === null) void markNotificationRead({ id });
     // Match mode stays mounted, so opening it does not refetch it.
-    if (path === "/") dispatch(api.util.invalidateTags(["announcements"]));
+    if (path === "/") dispatch(api.util.invalidateTags(["feed"]));
     openPath(path);
   };
 }

@@ -79,7 +79,8 @@ export function applyFrame(frame: ServerFrame): AppThunk {
         dispatch(api.util.invalidateTags(["messages", "notifications"]));
         break;
       case "notification.new":
-        dispatch(api.util.invalidateTags(["notifications"]));
+        // A notification is the only event for another coach's new announcement.
+        dispatch(api.util.invalidateTags(["notifications", "feed"]));
         break;
     }
   };
