@@ -1,7 +1,7 @@
 import type { MatchDetail } from "@amical/api-client";
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { buildOtherCoach } from "../../../../tests/factories/coaches";
+import { OTHER_COACH_ID } from "../../../../tests/factories/coaches";
 import {
   buildGoal,
   buildKickoff,
@@ -139,7 +139,7 @@ it("opens the message thread after a dispute", async () => {
   await pressButton("One more goal for ES Montreuil");
   await pressButton("Submit 3 – 2");
 
-  await waitFor(() => expect(getPathname()).toBe(`/conversations/${buildOtherCoach().id}`));
+  await waitFor(() => expect(getPathname()).toBe(`/conversations/${OTHER_COACH_ID}`));
 });
 
 it("shows a dispute with a blocked coach without the thread", async () => {
@@ -169,4 +169,12 @@ it("redirects a cancelled match to its detail", async () => {
   const { getPathname } = await renderResult({ state: "cancelled" });
 
   await waitFor(() => expect(getPathname()).toBe(`/matches/${MATCH_ID}`));
+});
+
+it("opens the profile of the opposing coach", async () => {
+  const { getPathname } = await renderResult();
+
+  await pressButton(/Sophie Martin/);
+
+  expect(getPathname()).toBe(`/coaches/${OTHER_COACH_ID}`);
 });

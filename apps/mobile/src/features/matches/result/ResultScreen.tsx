@@ -8,6 +8,7 @@ import { OfflineTag } from "../../../components/OfflineTag";
 import type { Query } from "../../../components/query";
 import { QueryScreen } from "../../../components/QueryScreen";
 import { usePullToRefresh } from "../../../components/usePullToRefresh";
+import { MatchFacts } from "../detail/MatchFacts";
 import { GoalTimeline } from "../GoalTimeline";
 import { isInProgress } from "../live/clock";
 import { MatchHeader } from "../MatchHeader";
@@ -59,6 +60,7 @@ function ResultReview({ match, query }: ResultReviewProps): ReactNode {
           <ScoreSteppers match={match} score={draftMatch} onChange={setEditedScore} />
         )}
         <GoalTimeline match={match} />
+        <MatchFacts match={match} />
       </ScreenScroll>
       <ScoreSheet sheet={scoreSheet} match={match} />
     </Screen>
