@@ -3,10 +3,17 @@ import type { ErrorResponse, FieldError } from "@amical/api-client";
 import { formatDuration, SECOND_MS } from "./dates";
 import { i18n } from "./i18n";
 
-export type ApiErrorCode = ErrorResponse["code"] | "network";
+type ApiErrorCode = ErrorResponse["code"] | "network";
 
 /** The `error` of every failed query and mutation. */
 export type ApiError = { code: ApiErrorCode; fieldErrors: FieldError[]; retryAfterSeconds: number };
+
+const TRANSIENT_ERROR_CODES: ApiErrorCode[] = [
+  "network",
+  "rate_limited",
+  "service_unavailable",
+  "internal_error",
+];
 
 export function isApiError(error: unknown): error is ApiError {
   return typeof error === "object" && error !== null && "code" in error && "fieldErrors" in error;
@@ -14,6 +21,11 @@ export function isApiError(error: unknown): error is ApiError {
 
 export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
   return isApiError(error) && error.code === code;
+}
+
+/** Tells whether the request that failed with `error` can succeed unchanged later. */
+export function isTransientError(error: unknown): boolean {
+  return isApiError(error) && TRANSIENT_ERROR_CODES.includes(error.code);
 }
 
 export function getFieldErrorMessage({ code, limit }: Pick<FieldError, "code" | "limit">): string {

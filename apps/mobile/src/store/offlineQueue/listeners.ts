@@ -1,5 +1,6 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 
+import { isTransientError } from "../../lib/apiError";
 import { computeBackoffMs } from "../../lib/backoff";
 import { SECOND_MS } from "../../lib/dates";
 import { convertRejection } from "../realtime/commands";
@@ -41,8 +42,10 @@ async function deliverCommand(
     if (reply === null) return;
 
     if (reply.type === "command.accepted") {
-      const isSettled = await pause(dispatch(deleteRetractedGoal(reply.match)));
-      if (isSettled) return void dispatch(commandRemoved(command.clientId));
+      const error = await pause(dispatch(deleteRetractedGoal(reply.match)));
+      if (!error) return void dispatch(commandRemoved(command.clientId));
+      if (!isTransientError(error))
+        return void dispatch(commandRejected({ command, error, isRetraction: true }));
     } else if (reply.status === 429 || reply.status >= 500) {
       await delay((reply.retryAfterSeconds ?? 0) * SECOND_MS);
     } else if (reply.status === 401) {

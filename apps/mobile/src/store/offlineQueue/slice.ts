@@ -5,7 +5,13 @@ import type { ApiError } from "../../lib/apiError";
 import { signedIn, signedOut } from "../session";
 
 export type QueuedCommand = SendMessageCommand | AddGoalCommand;
-export type Rejection = { command: QueuedCommand; error: ApiError };
+
+export type Rejection = {
+  command: QueuedCommand;
+  error: ApiError;
+  /** The server ran `command`, and rejected the deletion of its goal. */
+  isRetraction?: boolean;
+};
 
 /** What a coach has entered and the server does not have. Later releases must read this format. */
 export type OfflineQueue = {
@@ -36,6 +42,7 @@ const initialState: OfflineQueueState = { ...EMPTY_QUEUE, ownerId: null };
 
 function removeCommand(queue: OfflineQueue, clientId: string): void {
   queue.commands = queue.commands.filter((command) => command.clientId !== clientId);
+  if (queue.retractedClientId === clientId) queue.retractedClientId = null;
 }
 
 export const offlineQueueSlice = createSlice({
@@ -57,8 +64,10 @@ export const offlineQueueSlice = createSlice({
     },
     commandRejected(state, { payload: rejection }: PayloadAction<Rejection>) {
       const { clientId } = rejection.command;
+      // A retracted goal that the server never stored is no error.
+      if (rejection.isRetraction || clientId !== state.retractedClientId)
+        state.rejections.push(rejection);
       removeCommand(state, clientId);
-      if (clientId !== state.retractedClientId) state.rejections.push(rejection);
     },
     goalRetracted(state, { payload: clientId }: PayloadAction<string>) {
       if (clientId === state.sentClientId) state.retractedClientId = clientId;

@@ -2,13 +2,28 @@ import { addTagTypes, api } from "@amical/api-client";
 import { isAnyOf } from "@reduxjs/toolkit";
 
 import type { StartListening } from "../types";
-import { applyFrame } from "./cacheUpdates";
+import { applyFrame, storeMatch } from "./cacheUpdates";
 import { frameReceived, socketConnected } from "./connection";
+
+const isMatchResponse = isAnyOf(
+  api.endpoints.acceptChallenge.matchFulfilled,
+  api.endpoints.acceptInterest.matchFulfilled,
+  api.endpoints.cancelMatch.matchFulfilled,
+  api.endpoints.deleteGoal.matchFulfilled,
+  api.endpoints.reportScore.matchFulfilled,
+);
 
 export function addRealtimeListeners(startListening: StartListening): void {
   startListening({
     actionCreator: frameReceived,
     effect: ({ payload: frame }, { dispatch }) => dispatch(applyFrame(frame)),
+  });
+
+  startListening({
+    matcher: isMatchResponse,
+    effect: (action, { dispatch }) => {
+      if (isMatchResponse(action)) dispatch(storeMatch(action.payload));
+    },
   });
 
   // The server does not replay the events that the socket missed.

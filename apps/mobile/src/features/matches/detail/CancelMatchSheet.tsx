@@ -5,8 +5,6 @@ import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { buildTextSchema } from "../../../lib/validation";
-import { useAppDispatch } from "../../../store/hooks";
-import { storeMatch } from "../../../store/realtime/cacheUpdates";
 
 const reasonSchema = buildTextSchema(fieldLimits.MatchCancellation.reason);
 
@@ -19,16 +17,10 @@ type CancelMatchSheetProps = {
 
 export function CancelMatchSheet({ sheet, matchId, kind }: CancelMatchSheetProps): ReactNode {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const showToast = useToast();
   const [cancelMatch] = useCancelMatchMutation();
   const [reasonText, setReasonText] = useState("");
   const reason = reasonSchema.safeParse(reasonText);
-
-  async function submitCancellation(): Promise<void> {
-    const match = await cancelMatch({ id: matchId, body: { reason: reason.data } }).unwrap();
-    dispatch(storeMatch(match));
-  }
 
   return (
     <ConfirmSheet
@@ -38,7 +30,7 @@ export function CancelMatchSheet({ sheet, matchId, kind }: CancelMatchSheetProps
       confirmLabel={t("matches.cancel.action")}
       cancelLabel={t("matches.cancel.keep")}
       isDisabled={!reason.success}
-      onConfirm={submitCancellation}
+      onConfirm={() => cancelMatch({ id: matchId, body: { reason: reason.data } }).unwrap()}
       onConfirmed={() => showToast(t("matches.cancel.done"))}
     >
       <TextField

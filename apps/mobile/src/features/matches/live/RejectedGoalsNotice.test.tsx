@@ -2,11 +2,11 @@ import type { MatchDetail } from "@amical/api-client";
 import { act, screen } from "@testing-library/react-native";
 
 import { buildGoalCommand, buildLiveMatch } from "../../../../tests/factories/liveMatches";
-import { MATCH_ID } from "../../../../tests/factories/matches";
+import { buildGoal, MATCH_ID } from "../../../../tests/factories/matches";
 import { advanceTime, pressButton, renderScreen } from "../../../../tests/render";
-import { mockRoute } from "../../../../tests/server";
-import { rejectLastCommand } from "../../../../tests/socket";
-import { commandQueued } from "../../../store/offlineQueue/slice";
+import { mockRoute, mockRouteError } from "../../../../tests/server";
+import { acceptLastCommand, rejectLastCommand } from "../../../../tests/socket";
+import { commandQueued, goalRetracted } from "../../../store/offlineQueue/slice";
 import { RejectedGoalsNotice } from "./RejectedGoalsNotice";
 
 async function renderRejectedGoal(state: "ended" | "confirmed") {
@@ -46,4 +46,21 @@ it("disappears when it is closed", async () => {
   await pressButton("Close");
 
   expect(screen.queryByRole("alert")).not.toBeOnTheScreen();
+});
+
+it("reports an undone goal that the end of the match made final", async () => {
+  const command = buildGoalCommand();
+  const match = buildLiveMatch({
+    state: "ended",
+    goals: [buildGoal({ clientId: command.clientId })],
+  });
+  mockRoute<MatchDetail>("get", `/matches/${MATCH_ID}`, match);
+  mockRouteError("delete", "/goals/:id", 409, { code: "match_ended" });
+  const { store } = await renderScreen(RejectedGoalsNotice);
+  await act(async () => store.dispatch(commandQueued(command)));
+  await act(async () => store.dispatch(goalRetracted(command.clientId)));
+
+  await acceptLastCommand({ match });
+
+  expect(await screen.findByRole("alert")).toHaveTextContent(/This goal was not deleted/);
 });

@@ -8,9 +8,13 @@ import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { type ApiError, getErrorMessage } from "../../../lib/apiError";
+import { getErrorMessage } from "../../../lib/apiError";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { rejectionDismissed, selectRejections } from "../../../store/offlineQueue/slice";
+import {
+  type Rejection,
+  rejectionDismissed,
+  selectRejections,
+} from "../../../store/offlineQueue/slice";
 import { convertGoalCommand, formatGoal } from "./goals";
 
 /**
@@ -19,21 +23,26 @@ import { convertGoalCommand, formatGoal } from "./goals";
  * It is not a sheet, because another one can be open and iOS shows one modal at a time.
  */
 export function RejectedGoalsNotice(): ReactNode {
-  const rejections = useAppSelector(selectRejections).flatMap(({ command, error }) =>
-    command.type === "goal.add" ? [{ command, error }] : [],
+  const rejections = useAppSelector(selectRejections).flatMap(({ command, ...cause }) =>
+    command.type === "goal.add" ? [{ command, ...cause }] : [],
   );
   const lastRejection = rejections.at(-1);
   if (!lastRejection) return null;
-  const { matchId } = lastRejection.command;
+  const {
+    command: { matchId },
+    error,
+    isRetraction,
+  } = lastRejection;
   const commands = rejections
+    .filter((rejection) => rejection.isRetraction === isRetraction)
     .map(({ command }) => command)
     .filter((command) => command.matchId === matchId);
-  return <Notice matchId={matchId} commands={commands} error={lastRejection.error} />;
+  return <Notice matchId={matchId} commands={commands} error={error} isRetraction={isRetraction} />;
 }
 
-type NoticeProps = { matchId: string; commands: AddGoalCommand[]; error: ApiError };
+type NoticeProps = Omit<Rejection, "command"> & { matchId: string; commands: AddGoalCommand[] };
 
-function Notice({ matchId, commands, error }: NoticeProps): ReactNode {
+function Notice({ matchId, commands, error, isRetraction }: NoticeProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
@@ -66,7 +75,9 @@ function Notice({ matchId, commands, error }: NoticeProps): ReactNode {
         <Icon icon={CircleAlert} color="danger" />
         <YStack accessible role="alert" flex={1} gap="$1">
           <Text variant="cardTitle" color="$danger">
-            {t("live.rejection.title", { count: commands.length })}
+            {isRetraction
+              ? t("live.rejection.notDeleted")
+              : t("live.rejection.title", { count: commands.length })}
           </Text>
           {match &&
             commands.map((command) => (

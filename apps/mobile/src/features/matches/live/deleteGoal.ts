@@ -1,7 +1,6 @@
 import { api } from "@amical/api-client";
 
 import { goalRetracted, selectQueuedCommands } from "../../../store/offlineQueue/slice";
-import { storeMatch } from "../../../store/realtime/cacheUpdates";
 import type { AppThunk } from "../../../store/types";
 
 /** Deletes the goal `clientId` from the queue or from the server, or rejects with an `ApiError`. */
@@ -15,7 +14,6 @@ export function deleteGoal(matchId: string, clientId: string): AppThunk<Promise<
     const id = match?.goals.find((goal) => goal.clientId === clientId)?.id;
     // The opponent can have deleted it first.
     if (id === undefined) return;
-    const request = dispatch(api.endpoints.deleteGoal.initiate({ id }, { track: false }));
-    dispatch(storeMatch(await request.unwrap()));
+    await dispatch(api.endpoints.deleteGoal.initiate({ id }, { track: false })).unwrap();
   };
 }

@@ -14,8 +14,5 @@ export function useQueuedGoalCommands(matchId: string): AddGoalCommand[] {
 export function useLiveGoals(match: MatchDetail): DisplayedGoal[] {
   const commands = useQueuedGoalCommands(match.id);
   const retractedClientId = useAppSelector(selectRetractedClientId);
-  const retractedCommand = commands.find(({ clientId }) => clientId === retractedClientId);
-  return mergeGoals(match, commands).filter(
-    ({ clientId }) => clientId !== retractedCommand?.clientId,
-  );
+  return mergeGoals(match, commands).filter(({ clientId }) => clientId !== retractedClientId);
 }

@@ -4,8 +4,6 @@ import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { router } from "expo-router";
 
 import { type Action, useAction } from "../../../components/useAction";
-import { useAppDispatch } from "../../../store/hooks";
-import { storeMatch } from "../../../store/realtime/cacheUpdates";
 
 /** Returns the action that reports a score, closes `sheet`, and opens the thread of a dispute. */
 export function useReportScore(
@@ -13,14 +11,12 @@ export function useReportScore(
   { homeScore, awayScore }: ScoreReportInput,
   sheet?: SheetController,
 ): Action {
-  const dispatch = useAppDispatch();
   const [reportScore] = useReportScoreMutation();
   return useAction(async () => {
     const match = await reportScore({
       id: matchId,
       scoreReportInput: { homeScore, awayScore },
     }).unwrap();
-    dispatch(storeMatch(match));
     const isDisputed = match.state === "disputed";
     void notificationAsync(
       isDisputed ? NotificationFeedbackType.Warning : NotificationFeedbackType.Success,
