@@ -4,6 +4,7 @@
  * A `date` argument is a venue-local `YYYY-MM-DD` or an ISO instant, shown in the device's zone.
  */
 
+import type { Schedule } from "@amical/api-client";
 import type { Locale } from "date-fns";
 import { format } from "date-fns/format";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
@@ -12,11 +13,12 @@ import { fr } from "date-fns/locale/fr";
 import { parseISO } from "date-fns/parseISO";
 
 import { getCurrentLanguage, i18n } from "./i18n";
+import { joinDetails } from "./text";
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 
-type Kickoff = { kickoff: string; date: string; time: string; utcOffsetMinutes: number };
+export type Kickoff = Pick<Schedule, "kickoff" | "date" | "time" | "utcOffsetMinutes">;
 
 function getDateLocale(): Locale {
   return getCurrentLanguage() === "fr" ? fr : enGB;
@@ -86,4 +88,19 @@ export function formatKickoffTime(schedule: Kickoff): string {
   return isVenueInOtherTimeZone(schedule)
     ? `${schedule.time} (${i18n.t("common.localTime")})`
     : schedule.time;
+}
+
+/** "sam. 16 janv. · 10:30" */
+export function formatShortKickoff(schedule: Kickoff): string {
+  return joinDetails(formatShortDate(schedule.date), formatKickoffTime(schedule));
+}
+
+/** "Samedi 16 janvier · 10:30" */
+export function formatLongKickoff(schedule: Kickoff): string {
+  return joinDetails(formatLongDate(schedule.date), formatKickoffTime(schedule));
+}
+
+/** "dim. 24 janv. · 11:00 · Bondy" */
+export function formatSchedule(schedule: Schedule): string {
+  return joinDetails(formatShortKickoff(schedule), schedule.commune);
 }

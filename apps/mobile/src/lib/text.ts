@@ -1,3 +1,5 @@
+import type { CoachSummary } from "@amical/api-client";
+
 import { i18n } from "./i18n";
 
 /** Counts characters as the server does. `length` would count an emoji twice. */
@@ -16,4 +18,11 @@ export function formatDistance(distanceKm: number | null): string | undefined {
   return distanceKm < 1
     ? i18n.t("common.underOneKilometre")
     : i18n.t("common.kilometres", { distance: Math.round(distanceKm) });
+}
+
+export function formatCoachName({
+  firstName,
+  lastName,
+}: Pick<CoachSummary, "firstName" | "lastName">): string {
+  return `${firstName} ${lastName}`;
 }

@@ -7,7 +7,7 @@ import { OfflineNotice, OnlineButton } from "../../components/OnlineButton";
 import { QueryScreen } from "../../components/QueryScreen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { useOwnTeams } from "../teams/useOwnTeams";
-import { useFeedFilters } from "./feed/useFeedFilters";
+import { useSelectedTeam } from "../teams/useSelectedTeam";
 import { AnnouncementForm } from "./form/AnnouncementForm";
 import { parsePrefill } from "./form/formValues";
 import { ADD_FIRST_TEAM_HREF } from "./routes";
@@ -15,7 +15,7 @@ import { ADD_FIRST_TEAM_HREF } from "./routes";
 export function CreateAnnouncementScreen(): ReactNode {
   const { t } = useTranslation();
   const prefill = parsePrefill(useLocalSearchParams());
-  const { selectedTeam } = useFeedFilters();
+  const selectedTeam = useSelectedTeam();
   const teamsQuery = useOwnTeams();
 
   return (
@@ -42,7 +42,7 @@ function TeamRequiredScreen(): ReactNode {
         >
           <OfflineNotice />
           <OnlineButton
-            label={t("announcements.addTeam")}
+            label={t("teams.add.title")}
             onPress={() => router.replace(ADD_FIRST_TEAM_HREF)}
           />
         </EmptyState>

@@ -9,8 +9,7 @@ import { useTranslation } from "react-i18next";
 
 import { getLoadedItems, type PagedQuery } from "../../components/query";
 import { ShowMoreButton } from "../../components/ShowMoreButton";
-import { formatKickoffTime, formatShortDate } from "../../lib/dates";
-import { joinDetails } from "../../lib/text";
+import { formatSchedule } from "../../lib/dates";
 import { InterestCountBadge } from "./badges";
 import { openAnnouncement } from "./routes";
 
@@ -79,11 +78,7 @@ function AnnouncementRow({ announcement, title, interestCount }: AnnouncementRow
     <Row
       leading={<Crest team={announcement.team} size={34} />}
       title={title}
-      subtitle={joinDetails(
-        formatShortDate(announcement.date),
-        formatKickoffTime(announcement),
-        announcement.commune,
-      )}
+      subtitle={formatSchedule(announcement)}
       trailing={interestCount ? <InterestCountBadge count={interestCount} /> : undefined}
       onPress={() => openAnnouncement(announcement.id)}
     />

@@ -1,15 +1,14 @@
 import { fieldLimits, useRegisterCoachMutation } from "@amical/api-client";
-import { Screen, ScreenScroll, XStack, YStack } from "@amical/ui";
+import { Screen, ScreenScroll } from "@amical/ui";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
+import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { ActionButton } from "../../components/ActionButton";
 import { DiscardGuard } from "../../components/form/DiscardGuard";
 import { FormChoiceField } from "../../components/form/FormChoiceField";
-import { FormTextField } from "../../components/form/FormTextField";
 import { useFormSubmission } from "../../components/form/useFormSubmission";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { ScreenTitle } from "../../components/ScreenTitle";
@@ -17,6 +16,7 @@ import { getCurrentLanguage } from "../../lib/i18n";
 import { useRegionOptions } from "../places/regions";
 import { EmailField, PasswordField } from "./credentialFields";
 import { LegalNotice } from "./LegalNotice";
+import { NameFields } from "./NameFields";
 import { signUpSchema } from "./schemas";
 
 export function SignUpScreen(): ReactNode {
@@ -41,30 +41,9 @@ export function SignUpScreen(): ReactNode {
       <ScreenHeader />
       <ScreenScroll>
         <ScreenTitle title={t("auth.signUp.title")} subtitle={t("auth.signUp.subtitle")} />
-        <XStack gap="$3">
-          <YStack flex={1}>
-            <FormTextField
-              control={control}
-              name="firstName"
-              label={t("auth.firstName")}
-              autoComplete="given-name"
-              autoCapitalize="words"
-              returnKeyType="next"
-              onSubmitEditing={() => setFocus("lastName")}
-            />
-          </YStack>
-          <YStack flex={1}>
-            <FormTextField
-              control={control}
-              name="lastName"
-              label={t("auth.lastName")}
-              autoComplete="family-name"
-              autoCapitalize="words"
-              returnKeyType="next"
-              onSubmitEditing={() => setFocus("email")}
-            />
-          </YStack>
-        </XStack>
+        <FormProvider {...form}>
+          <NameFields onNext={() => setFocus("email")} />
+        </FormProvider>
         <EmailField
           control={control}
           name="email"

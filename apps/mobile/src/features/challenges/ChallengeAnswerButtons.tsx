@@ -10,8 +10,7 @@ import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "../../components/ConfirmSheet";
 import { OfflineNotice, OnlineButton } from "../../components/OnlineButton";
-import { useAction } from "../../components/useAction";
-import { getErrorMessage } from "../../lib/apiError";
+import { useToastAction } from "../../components/useToastAction";
 import { getChallengeKind } from "./challengeLabels";
 
 type ChallengeAnswerButtonsProps = {
@@ -33,10 +32,8 @@ export function ChallengeAnswerButtons({
   const isAnswered = isAccepted || isDeclined;
   const kind = getChallengeKind(challenge);
 
-  const acceptance = useAction(async () => {
-    const { data: match, error } = await acceptChallenge({ id: challenge.id });
-    // A toast, because the refetch removes these buttons when the challenge is no longer pending.
-    if (!match) return showToast(getErrorMessage(error), "danger");
+  const acceptance = useToastAction(async () => {
+    const match = await acceptChallenge({ id: challenge.id }).unwrap();
     void notificationAsync();
     showToast(t(`challenges.${kind}.accepted`));
     onAccepted?.(match.id);

@@ -13,6 +13,7 @@ import { DiscardGuard } from "../../components/form/DiscardGuard";
 import { FormTextField } from "../../components/form/FormTextField";
 import { useFormSubmission } from "../../components/form/useFormSubmission";
 import { ScreenHeader } from "../../components/ScreenHeader";
+import { formatSchedule } from "../../lib/dates";
 import { goBack } from "../../lib/navigation";
 import { KickoffFields } from "../matches/KickoffFields";
 import { usePushPrompt } from "../notifications/usePushPrompt";
@@ -29,7 +30,6 @@ import {
   getGrounds,
   type ValidChallengeValues,
 } from "./challengeFormValues";
-import { formatSchedule } from "./challengeLabels";
 import { ChallengeWarnings } from "./ChallengeWarnings";
 import { PairingFields } from "./PairingFields";
 import type { Pairing } from "./pairings";

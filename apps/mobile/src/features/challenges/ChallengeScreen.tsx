@@ -1,6 +1,5 @@
 import { type ChallengeDetail, useGetChallengeQuery } from "@amical/api-client";
 import {
-  Avatar,
   Banner,
   Button,
   Crest,
@@ -10,7 +9,6 @@ import {
   ScreenScroll,
   Section,
   Text,
-  TextButton,
 } from "@amical/ui";
 import { router, useLocalSearchParams } from "expo-router";
 import Calendar from "lucide-react-native/icons/calendar";
@@ -20,17 +18,19 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { OfflineTag } from "../../components/OfflineTag";
+import { OfflineNotice, OnlineButton } from "../../components/OnlineButton";
 import { QueryScreen } from "../../components/QueryScreen";
 import { usePullToRefresh } from "../../components/usePullToRefresh";
-import { formatKickoffTime, formatLongDate } from "../../lib/dates";
+import { formatLongKickoff, formatSchedule } from "../../lib/dates";
 import { formatDistance, joinDetails } from "../../lib/text";
 import { MatchWarnings } from "../matches/MatchWarnings";
 import { RecentForm } from "../matches/RecentForm";
 import { PlaceRow } from "../places/PlaceRow";
+import { CoachRow } from "../teams/CoachRow";
+import { openCoachProfile } from "../teams/openCoachProfile";
 import { formatPlayersPerSide, formatTeamName, formatTeamProfile } from "../teams/teamLabels";
 import { ChallengeAnswerButtons } from "./ChallengeAnswerButtons";
 import { ChallengeHeader, getViewerSide } from "./ChallengeHeader";
-import { formatSchedule } from "./challengeLabels";
 import { RescheduleNotice } from "./RescheduleNotice";
 import { WithdrawChallengeButton } from "./WithdrawChallengeButton";
 
@@ -91,7 +91,7 @@ function ChallengeTerms({ challenge }: ChallengeProps): ReactNode {
     <RowGroup>
       <Row
         icon={Calendar}
-        title={joinDetails(formatLongDate(challenge.date), formatKickoffTime(challenge))}
+        title={formatLongKickoff(challenge)}
         subtitle={
           replacedSchedule
             ? t("challenges.reschedule.insteadOf", { schedule: formatSchedule(replacedSchedule) })
@@ -120,18 +120,12 @@ function OpponentRows({ challenge }: ChallengeProps): ReactNode {
         title={formatTeamName(opponentTeam)}
         subtitle={formatTeamProfile(opponentTeam)}
         trailing={<RecentForm outcomes={challenge.opponentRecentForm} />}
-        onPress={() => router.navigate(`/coaches/${opponentCoach.id}`)}
+        onPress={() => openCoachProfile(opponentCoach.id, opponentTeam.id)}
       />
-      <Row
-        leading={<Avatar person={opponentCoach} size={38} />}
-        title={`${opponentCoach.firstName} ${opponentCoach.lastName}`}
+      <CoachRow
+        coach={opponentCoach}
+        teamId={opponentTeam.id}
         subtitle={t("challenges.detail.coach")}
-        trailing={
-          <TextButton
-            label={t("common.message")}
-            onPress={() => router.navigate(`/conversations/${opponentCoach.id}`)}
-          />
-        }
       />
     </RowGroup>
   );
@@ -164,11 +158,14 @@ function ChallengeActions({ challenge }: ChallengeProps): ReactNode {
     toTeamId: challenge.opponentTeam.id,
   };
   return (
-    <Button
-      label={t("challenges.form.title")}
-      variant="accent"
-      icon={Swords}
-      onPress={() => router.replace({ pathname: "/challenges/new", params })}
-    />
+    <>
+      <OfflineNotice />
+      <OnlineButton
+        label={t("challenges.form.title")}
+        variant="accent"
+        icon={Swords}
+        onPress={() => router.replace({ pathname: "/challenges/new", params })}
+      />
+    </>
   );
 }

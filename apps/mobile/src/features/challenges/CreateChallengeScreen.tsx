@@ -1,10 +1,11 @@
-import { type CoachProfile, type OwnTeam, useGetCoachProfileQuery } from "@amical/api-client";
+import type { CoachProfile, OwnTeam } from "@amical/api-client";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { NotFoundScreen } from "../../components/NotFoundScreen";
 import { QueryScreen } from "../../components/QueryScreen";
+import { useCoachProfile } from "../teams/useCoachProfile";
 import { useOwnTeams } from "../teams/useOwnTeams";
 import { ChallengeForm } from "./ChallengeForm";
 import { type ChallengeParams, challengeParamsSchema } from "./challengeFormValues";
@@ -18,7 +19,7 @@ export function CreateChallengeScreen(): ReactNode {
 
 function TeamsLoader({ params }: { params: ChallengeParams }): ReactNode {
   const { t } = useTranslation();
-  const coachQuery = useGetCoachProfileQuery({ id: params.coachId });
+  const coachQuery = useCoachProfile(params.coachId);
   const ownTeamsQuery = useOwnTeams();
   const title = t(params.replacedMatchId ? "challenges.reschedule.title" : "challenges.form.title");
 

@@ -5,8 +5,8 @@ import Swords from "lucide-react-native/icons/swords";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { OfflineNotice, OnlineButton } from "../../components/OnlineButton";
 import { ScreenHeader } from "../../components/ScreenHeader";
+import { AddTeamButton } from "../teams/AddTeamButton";
 
 type NoPairingScreenProps = { title: string; coach: CoachProfile; toTeamId: string | undefined };
 
@@ -26,13 +26,7 @@ export function NoPairingScreen({ title, coach, toTeamId }: NoPairingScreenProps
             })}
             message={t("challenges.noOwnTeam.message", { club: team.club })}
           >
-            <OnlineButton
-              label={t("challenges.noOwnTeam.action")}
-              onPress={() =>
-                router.navigate({ pathname: "/teams/new", params: { sport: team.sport } })
-              }
-            />
-            <OfflineNotice />
+            <AddTeamButton sport={team.sport} />
           </EmptyState>
         ) : (
           <EmptyState

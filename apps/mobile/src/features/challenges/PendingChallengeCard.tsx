@@ -5,9 +5,11 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { formatSchedule } from "../../lib/dates";
 import { MatchWarnings } from "../matches/MatchWarnings";
+import { openCoachProfile } from "../teams/openCoachProfile";
 import { ChallengeAnswerButtons } from "./ChallengeAnswerButtons";
-import { formatChallengeSummary, formatSchedule } from "./challengeLabels";
+import { formatChallengeSummary } from "./challengeLabels";
 
 /** The crest leads to the opponent's coach, and the text to the challenge. */
 export function PendingChallengeCard({ challenge }: { challenge: ChallengeCard }): ReactNode {
@@ -19,7 +21,7 @@ export function PendingChallengeCard({ challenge }: { challenge: ChallengeCard }
         <Touchable
           aria-label={t("challenges.openCoachProfile", { club: opponentTeam.club })}
           style={{ paddingRight: 12 }}
-          onPress={() => router.navigate(`/coaches/${opponentTeam.coachId}`)}
+          onPress={() => openCoachProfile(opponentTeam.coachId, opponentTeam.id)}
         >
           <Crest team={opponentTeam} />
         </Touchable>

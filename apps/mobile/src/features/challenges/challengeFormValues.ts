@@ -1,30 +1,25 @@
-import {
-  type ChallengeCreation,
-  type ChallengeVenue,
-  enumValues,
-  fieldLimits,
-  type PublicTeam,
-} from "@amical/api-client";
+import { type ChallengeVenue, enumValues, fieldLimits } from "@amical/api-client";
 import { z } from "zod/mini";
 
 import { buildTextSchema } from "../../lib/validation";
-import { addressSchema, type AddressValue, EMPTY_ADDRESS } from "../places/address";
-import { getDefaultKickoff } from "./defaultKickoff";
+import { getDefaultKickoff } from "../matches/defaultKickoff";
+import { getPrefilledLocation, schedulePrefillSchema } from "../matches/schedulePrefill";
+import {
+  addressSchema,
+  type AddressValue,
+  buildAddressValue,
+  EMPTY_ADDRESS,
+  type Location,
+} from "../places/address";
+import { getTeamGround } from "../teams/teamGround";
 import type { Pairing } from "./pairings";
 
-type Location = Pick<ChallengeCreation, "place" | "lat" | "lng">;
-
 /** The parameters of the route, which a link can set to anything. */
-export const challengeParamsSchema = z.object({
+export const challengeParamsSchema = z.extend(schedulePrefillSchema, {
   coachId: z.string(),
   fromTeamId: z.optional(z.string()),
   toTeamId: z.optional(z.string()),
-  date: z.optional(z.iso.date()),
-  time: z.optional(z.iso.time()),
   venue: z.optional(z.enum(enumValues.ChallengeVenue)),
-  place: z.optional(z.string()),
-  lat: z.optional(z.coerce.number()),
-  lng: z.optional(z.coerce.number()),
   replacedMatchId: z.optional(z.string()),
 });
 
@@ -48,14 +43,6 @@ export type ChallengeParams = z.output<typeof challengeParamsSchema>;
 export type ChallengeValues = z.input<typeof challengeSchema>;
 export type ValidChallengeValues = z.output<typeof challengeSchema>;
 export type Grounds = Record<Exclude<ChallengeVenue, "other_address">, Location>;
-
-function getTeamGround(team: PublicTeam): Location {
-  return { place: team.groundAddress, lat: team.groundLat, lng: team.groundLng };
-}
-
-function getPrefilledLocation({ place, lat, lng }: ChallengeParams): Location | undefined {
-  return place && lat !== undefined && lng !== undefined ? { place, lat, lng } : undefined;
-}
 
 export function getGrounds({ ownTeam, opponentTeam }: Pairing, params: ChallengeParams): Grounds {
   // The opponent may be hosting the match to replace somewhere other than at their ground.
@@ -81,12 +68,9 @@ export function buildDefaultValues(pairing: Pairing, params: ChallengeParams): C
     return { ...values, venue: params.venue ?? getPreferredVenue(pairing), address: EMPTY_ADDRESS };
   if (location.place === pairing.ownTeam.groundAddress)
     return { ...values, venue: "our_ground", address: EMPTY_ADDRESS };
-  const { place: text, ...coordinates } = location;
-  return { ...values, venue: "other_address", address: { text, coordinates } };
+  return { ...values, venue: "other_address", address: buildAddressValue(location) };
 }
 
 export function getChosenLocation(values: ValidChallengeValues, grounds: Grounds): Location {
-  if (values.venue !== "other_address") return grounds[values.venue];
-  const { text: place, ...coordinates } = values.address;
-  return { place, ...coordinates };
+  return values.venue === "other_address" ? values.address : grounds[values.venue];
 }

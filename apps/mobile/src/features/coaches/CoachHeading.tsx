@@ -4,7 +4,7 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { joinDetails } from "../../lib/text";
+import { formatCoachName, joinDetails } from "../../lib/text";
 
 const AVATAR_SIZE = 64;
 
@@ -15,7 +15,7 @@ export function CoachHeading({ coach }: { coach: CoachProfile }): ReactNode {
       <Avatar person={coach} size={AVATAR_SIZE} />
       <YStack flex={1} gap="$0.5">
         <Text role="heading" aria-level={1} variant="subtitle">
-          {coach.firstName} {coach.lastName}
+          {formatCoachName(coach)}
         </Text>
         <Text variant="caption">
           {joinDetails(t("coaches.role"), t(`enums.region.${coach.region}`))}

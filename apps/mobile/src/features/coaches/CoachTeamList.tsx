@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { RecentForm } from "../matches/RecentForm";
 import { TeamHeading } from "../teams/TeamHeading";
-import { formatPlayersPerSide, formatTeamName, formatTeamProfile } from "../teams/teamLabels";
+import { formatTeamName, formatTeamProfile, listTeamDetails } from "../teams/teamLabels";
 import { TeamPreferences } from "../teams/TeamPreferences";
 
 type CoachTeamListProps = {
@@ -47,11 +47,7 @@ export function CoachTeamList({ teams, selectedTeamId, onSelect }: CoachTeamList
 
 function TeamCard({ team, isSelected }: { team: TeamProfile; isSelected?: boolean }): ReactNode {
   const { t } = useTranslation();
-  const details = [
-    formatPlayersPerSide(team.playersPerSide),
-    team.gender && t(`enums.gender.${team.gender}`),
-    team.division,
-  ].flatMap((detail) => detail || []);
+  const details = listTeamDetails(team);
   return (
     <Card borderColor={isSelected ? "$primary" : "$borderColor"}>
       <TeamHeading

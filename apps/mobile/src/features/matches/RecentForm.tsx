@@ -1,5 +1,5 @@
 import type { Outcome } from "@amical/api-client";
-import { type ColorName, Text, XStack, YStack } from "@amical/ui";
+import { type ColorName, Row, Text, XStack, YStack } from "@amical/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -40,5 +40,15 @@ export function RecentForm({ outcomes, maxCount = 3 }: RecentFormProps): ReactNo
         <OutcomeBadge key={index} outcome={outcome} />
       ))}
     </XStack>
+  );
+}
+
+export function RecentFormRow({ outcomes }: { outcomes: Outcome[] }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row
+      title={t("matches.recentForm")}
+      trailing={<RecentForm outcomes={outcomes} maxCount={5} />}
+    />
   );
 }

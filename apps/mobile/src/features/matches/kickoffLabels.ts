@@ -2,10 +2,8 @@ import type { MatchSummary } from "@amical/api-client";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { parseISO } from "date-fns/parseISO";
 
-import { formatKickoffTime, formatShortDate, MINUTE_MS } from "../../lib/dates";
+import { formatKickoffTime, formatShortDate, type Kickoff, MINUTE_MS } from "../../lib/dates";
 import { i18n } from "../../lib/i18n";
-
-type Kickoff = Pick<MatchSummary, "kickoff" | "date" | "utcOffsetMinutes">;
 
 /** Returns the `YYYY-MM-DD` and `HH:MM` of `instant` at the UTC offset of the venue. */
 function getVenueDateTime(match: Kickoff, instant: number): { date: string; time: string } {
@@ -21,8 +19,8 @@ function countDaysUntilKickoff(match: Kickoff, now: number): number {
 /** "Aujourd’hui", "Demain", "sam. 16 janv." */
 export function formatKickoffDay(match: Kickoff, now: number): string {
   const dayCount = countDaysUntilKickoff(match, now);
-  if (dayCount === 0) return i18n.t("matches.today");
-  if (dayCount === 1) return i18n.t("matches.tomorrow");
+  if (dayCount === 0) return i18n.t("common.today");
+  if (dayCount === 1) return i18n.t("common.tomorrow");
   return formatShortDate(match.date);
 }
 

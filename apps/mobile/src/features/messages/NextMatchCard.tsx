@@ -7,8 +7,7 @@ import { useTranslation } from "react-i18next";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { getLoadedItems } from "../../components/query";
-import { formatKickoffTime, formatShortDate } from "../../lib/dates";
-import { joinDetails } from "../../lib/text";
+import { formatSchedule } from "../../lib/dates";
 import { getMatchHref } from "../matches/matchRoutes";
 
 /** The next match against `coachId`. It yields its space to the messages while the coach types. */
@@ -25,7 +24,7 @@ export function NextMatchCard({ coachId }: { coachId: string }): ReactNode {
       <Row
         icon={CalendarCheck}
         title={t(match.state === "scheduled" ? "messages.nextMatch" : "messages.currentMatch")}
-        subtitle={joinDetails(formatShortDate(match.date), formatKickoffTime(match), match.commune)}
+        subtitle={formatSchedule(match)}
         onPress={() => router.navigate(getMatchHref(match))}
       />
     </Card>

@@ -1,6 +1,7 @@
 import { api, type CoachSummary } from "@amical/api-client";
 
 import { i18n } from "../../lib/i18n";
+import { formatCoachName } from "../../lib/text";
 import type { RootState } from "../../store/rootReducer";
 
 /** Finds a coach in the cached responses, to name a thread that is first opened offline. */
@@ -21,5 +22,5 @@ export function selectCorrespondent(state: RootState, coachId: string): CoachSum
 }
 
 export function formatCorrespondentName(coach: CoachSummary | undefined): string {
-  return coach ? `${coach.firstName} ${coach.lastName}` : i18n.t("messages.unknownCoach");
+  return coach ? formatCoachName(coach) : i18n.t("messages.unknownCoach");
 }

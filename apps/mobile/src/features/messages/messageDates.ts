@@ -7,8 +7,8 @@ import { i18n } from "../../lib/i18n";
 /** "Aujourd’hui", "Hier", "Samedi 2 janvier", "19 déc. 2026" */
 export function formatDaySeparator(createdAt: string, now: number): string {
   const ageInDays = differenceInCalendarDays(now, createdAt);
-  if (ageInDays <= 0) return i18n.t("messages.today");
-  if (ageInDays === 1) return i18n.t("messages.yesterday");
+  if (ageInDays <= 0) return i18n.t("common.today");
+  if (ageInDays === 1) return i18n.t("common.yesterday");
   return isSameYear(now, createdAt) ? formatLongDate(createdAt) : formatDateWithYear(createdAt);
 }
 

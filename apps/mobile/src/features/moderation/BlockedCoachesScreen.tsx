@@ -14,6 +14,7 @@ import { PagedList } from "../../components/PagedList";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { useAction } from "../../components/useAction";
 import { formatDateWithYear } from "../../lib/dates";
+import { formatCoachName } from "../../lib/text";
 
 export function BlockedCoachesScreen(): ReactNode {
   const { t } = useTranslation();
@@ -43,7 +44,7 @@ function BlockedCoachCard({ coach }: { coach: BlockedCoach }): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
   const [unblockCoach] = useUnblockCoachMutation();
-  const name = `${coach.firstName} ${coach.lastName}`;
+  const name = formatCoachName(coach);
   const unblocking = useAction(async () => {
     await unblockCoach({ id: coach.id }).unwrap();
     showToast(t("moderation.blocked.unblocked", { name: coach.firstName }));

@@ -10,7 +10,7 @@ import { useTranslation } from "react-i18next";
 
 import { ErrorBanner } from "../../components/ErrorBanner";
 import type { Query } from "../../components/query";
-import { formatKickoffTime, formatShortDate } from "../../lib/dates";
+import { formatShortKickoff } from "../../lib/dates";
 import { joinDetails } from "../../lib/text";
 
 const KIND_ICONS: Record<OpenItemKind, LucideIcon> = {
@@ -44,7 +44,7 @@ function OpenItemRow({ item }: { item: OpenItem }): ReactNode {
       icon={KIND_ICONS[item.kind]}
       tone="warning"
       title={t(`moderation.openItems.${item.kind}`, { club: item.opponentClub })}
-      subtitle={joinDetails(item.ownTeamName, formatShortDate(item.date), formatKickoffTime(item))}
+      subtitle={joinDetails(item.ownTeamName, formatShortKickoff(item))}
     />
   );
 }

@@ -10,7 +10,6 @@ import {
   Section,
   SkeletonRows,
   TextButton,
-  useToast,
   YStack,
 } from "@amical/ui";
 import { router } from "expo-router";
@@ -24,7 +23,7 @@ import { OfflineTag } from "../../components/OfflineTag";
 import { PagedList } from "../../components/PagedList";
 import { getLoadedItems, type Query } from "../../components/query";
 import { ScreenHeader } from "../../components/ScreenHeader";
-import { getErrorMessage } from "../../lib/apiError";
+import { useToastAction } from "../../components/useToastAction";
 import { MINUTE_MS } from "../../lib/dates";
 import { useServerNow } from "../../store/hooks";
 import { NotificationCard } from "./NotificationCard";
@@ -80,14 +79,9 @@ export function InboxScreen(): ReactNode {
 
 function InboxToolbar({ query }: { query: Query<unknown> }): ReactNode {
   const { t } = useTranslation();
-  const showToast = useToast();
   const count = useUnreadNotificationCount();
-  const [markAllNotificationsRead, { isLoading }] = useMarkAllNotificationsReadMutation();
-
-  async function markAllAsRead(): Promise<void> {
-    const { error } = await markAllNotificationsRead();
-    if (error) showToast(getErrorMessage(error), "danger");
-  }
+  const [markAllNotificationsRead] = useMarkAllNotificationsReadMutation();
+  const markingAsRead = useToastAction(() => markAllNotificationsRead().unwrap());
 
   return (
     <YStack minHeight="$touchTarget" justifyContent="center" paddingHorizontal="$4">
@@ -99,8 +93,8 @@ function InboxToolbar({ query }: { query: Query<unknown> }): ReactNode {
               <TextButton
                 icon={CheckCheck}
                 label={t("notifications.markAllRead")}
-                isDisabled={isLoading}
-                onPress={markAllAsRead}
+                isDisabled={markingAsRead.isRunning}
+                onPress={markingAsRead.run}
               />
             )}
           </OfflineTag>

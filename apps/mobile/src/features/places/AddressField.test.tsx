@@ -42,7 +42,7 @@ it("submits the completed address with the coordinates of the chosen commune", a
   await pressButton(/Rennes/);
   await pressButton("Submit");
 
-  expect(onSubmit).toHaveBeenCalledWith({ text: address, lat, lng });
+  expect(onSubmit).toHaveBeenCalledWith({ place: address, lat, lng });
 });
 
 it("requires a commune again once the text has changed", async () => {

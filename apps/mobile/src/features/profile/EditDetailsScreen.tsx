@@ -2,17 +2,17 @@ import { type OwnCoach, useGetOwnCoachQuery, useUpdateOwnCoachMutation } from "@
 import { Screen, ScreenScroll, useToast } from "@amical/ui";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
+import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { ActionButton } from "../../components/ActionButton";
 import { DiscardGuard } from "../../components/form/DiscardGuard";
 import { FormChoiceField } from "../../components/form/FormChoiceField";
-import { FormTextField } from "../../components/form/FormTextField";
 import { useFormSubmission } from "../../components/form/useFormSubmission";
 import { QueryScreen } from "../../components/QueryScreen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { goBack } from "../../lib/navigation";
+import { NameFields } from "../auth/NameFields";
 import { coachDetailsSchema } from "../auth/schemas";
 import { useRegionOptions } from "../places/regions";
 
@@ -32,7 +32,7 @@ function DetailsForm({ coach }: { coach: OwnCoach }): ReactNode {
   const regionOptions = useRegionOptions();
   const [updateOwnCoach] = useUpdateOwnCoachMutation();
   const form = useForm({ resolver: zodResolver(coachDetailsSchema), defaultValues: coach });
-  const { control, setFocus } = form;
+  const { control } = form;
   const submission = useFormSubmission(form, async (coachUpdate) => {
     await updateOwnCoach({ coachUpdate }).unwrap();
     showToast(t("profile.details.saved"));
@@ -43,23 +43,9 @@ function DetailsForm({ coach }: { coach: OwnCoach }): ReactNode {
     <Screen footer={<ActionButton label={t("common.save")} action={submission} />}>
       <ScreenHeader title={t("profile.details.title")} />
       <ScreenScroll>
-        <FormTextField
-          control={control}
-          name="firstName"
-          label={t("auth.firstName")}
-          autoComplete="given-name"
-          autoCapitalize="words"
-          returnKeyType="next"
-          onSubmitEditing={() => setFocus("lastName")}
-        />
-        <FormTextField
-          control={control}
-          name="lastName"
-          label={t("auth.lastName")}
-          autoComplete="family-name"
-          autoCapitalize="words"
-          returnKeyType="done"
-        />
+        <FormProvider {...form}>
+          <NameFields />
+        </FormProvider>
         <FormChoiceField
           control={control}
           name="region"

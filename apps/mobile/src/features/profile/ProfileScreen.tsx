@@ -14,7 +14,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { OfflineTag } from "../../components/OfflineTag";
-import { joinDetails } from "../../lib/text";
+import { formatCoachName, joinDetails } from "../../lib/text";
 import { useOwnCoach } from "../auth/useOwnCoach";
 import { MatchHistoryList } from "../matches/MatchHistoryList";
 import { OwnTeamList } from "../teams/OwnTeamList";
@@ -62,7 +62,7 @@ function ProfileHeader(): ReactNode {
               numberOfLines={2}
               maxWidth="100%"
             >
-              {coach.firstName} {coach.lastName}
+              {formatCoachName(coach)}
             </Text>
             <OfflineTag query={teamsQuery}>
               <Text variant="caption">

@@ -17,7 +17,7 @@ import { useTranslation } from "react-i18next";
 
 import { OfflineNotice, OnlineButton } from "../../components/OnlineButton";
 import { useRegionOptions } from "../places/regions";
-import { useCategoryOptions, useLevelOptions, useSportOptions } from "../teams/teamFilterOptions";
+import { useCategoryOptions, useLevelOptions, useSportOptions } from "../teams/enumOptions";
 import type { FilterControlProps } from "./searchFilters";
 
 type FilterSheetProps = FilterControlProps & { sheet: SheetController; onSaveAlert: () => void };

@@ -11,13 +11,13 @@ import {
   XStack,
   YStack,
 } from "@amical/ui";
-import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
-import { formatDistance, joinDetails } from "../../lib/text";
+import { formatCoachName, formatDistance, joinDetails } from "../../lib/text";
+import { openCoachProfile } from "../teams/openCoachProfile";
 import { formatTeamName } from "../teams/teamLabels";
 
 export function SearchResultCard({ result }: { result: CoachSearchResult }): ReactNode {
@@ -25,7 +25,7 @@ export function SearchResultCard({ result }: { result: CoachSearchResult }): Rea
   const { coach, team } = result;
   // The current target would be wrong for the results that stay displayed during the next search.
   const isTeamResult = result.id === team?.id;
-  const coachName = `${coach.firstName} ${coach.lastName}`;
+  const coachName = formatCoachName(coach);
   const teamName = team ? formatTeamName(team) : t("search.noTeam");
   const location =
     formatDistance(team?.distanceKm ?? null) ??
@@ -34,7 +34,7 @@ export function SearchResultCard({ result }: { result: CoachSearchResult }): Rea
 
   function openProfile(): void {
     Keyboard.dismiss();
-    router.navigate({ pathname: "/coaches/[id]", params: { id: coach.id, teamId: team?.id } });
+    openCoachProfile(coach.id, team?.id);
   }
 
   return (
@@ -50,13 +50,13 @@ export function SearchResultCard({ result }: { result: CoachSearchResult }): Rea
           </YStack>
           <Icon icon={ChevronRight} size={18} />
         </XStack>
-        {team && <TeamBadges team={team} />}
+        {team && <SearchResultBadges team={team} />}
       </Card>
     </Touchable>
   );
 }
 
-function TeamBadges({ team }: { team: TeamProfile }): ReactNode {
+function SearchResultBadges({ team }: { team: TeamProfile }): ReactNode {
   const { t } = useTranslation();
   const preferredDays = team.prefDays.map((day) => t(`enums.shortWeekday.${day}`));
   return (

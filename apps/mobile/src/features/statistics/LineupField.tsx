@@ -1,12 +1,12 @@
 import type { LineupInput, LineupPlayer } from "@amical/api-client";
-import { Icon, Row, RowGroup, Section, TextButton, Touchable, YStack } from "@amical/ui";
+import { Icon, RowGroup, Section, TextButton, Touchable, YStack } from "@amical/ui";
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { PlayerRow } from "../teams/PlayerRow";
 import { toggleSelection } from "../teams/selection";
-import { ShirtNumber } from "../teams/ShirtNumber";
 
 type LineupFieldProps = { control: Control<LineupInput>; players: LineupPlayer[] };
 
@@ -49,9 +49,8 @@ type PlayerCheckboxProps = { player: LineupPlayer; isChecked: boolean; onPress: 
 function PlayerCheckbox({ player, isChecked, onPress }: PlayerCheckboxProps): ReactNode {
   return (
     <Touchable role="checkbox" aria-checked={isChecked} onPress={onPress}>
-      <Row
-        title={player.name}
-        leading={<ShirtNumber number={player.number} />}
+      <PlayerRow
+        player={player}
         trailing={
           <YStack
             width={26}

@@ -1,9 +1,9 @@
 import type { TeamSeason } from "@amical/api-client";
-import { Row, RowGroup, YStack } from "@amical/ui";
+import { RowGroup, YStack } from "@amical/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { RecentForm } from "../matches/RecentForm";
+import { RecentFormRow } from "../matches/RecentForm";
 import { PlayingTimeBars } from "./PlayingTimeBars";
 import { SeasonRecordCard } from "./SeasonRecordCard";
 import { TopScorers } from "./TopScorers";
@@ -12,16 +12,12 @@ type SeasonStatisticsProps = { season: TeamSeason; isCurrent: boolean };
 
 /** The recent form and the squad in `season` are today's, whichever season was requested. */
 export function SeasonStatistics({ season, isCurrent }: SeasonStatisticsProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <YStack gap="$3">
       <SeasonRecordCard season={season} />
       {isCurrent && season.recentForm.length > 0 && (
         <RowGroup>
-          <Row
-            title={t("statistics.season.recentForm")}
-            trailing={<RecentForm outcomes={season.recentForm} maxCount={5} />}
-          />
+          <RecentFormRow outcomes={season.recentForm} />
         </RowGroup>
       )}
       <TopScorers players={season.topScorers} />

@@ -1,9 +1,9 @@
 import type { PlayerSeason } from "@amical/api-client";
-import { Badge, Row, RowGroup, Section } from "@amical/ui";
+import { Badge, RowGroup, Section } from "@amical/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ShirtNumber } from "../teams/ShirtNumber";
+import { PlayerRow } from "../teams/PlayerRow";
 
 export function TopScorers({ players }: { players: PlayerSeason[] }): ReactNode {
   const { t } = useTranslation();
@@ -12,10 +12,9 @@ export function TopScorers({ players }: { players: PlayerSeason[] }): ReactNode 
     <Section title={t("statistics.topScorers.title")}>
       <RowGroup>
         {players.map((player) => (
-          <Row
+          <PlayerRow
             key={player.id}
-            title={player.name}
-            leading={<ShirtNumber number={player.number} />}
+            player={player}
             trailing={
               <Badge
                 tone="success"

@@ -21,7 +21,7 @@ import { useAppDispatch } from "../../store/hooks";
 import { TeamForm } from "./form/TeamForm";
 import { teamSchema, type TeamValues, type ValidTeamValues } from "./form/teamSchema";
 import { buildNewTeamValues, buildTeamInput } from "./form/teamValues";
-import { cacheOwnTeam } from "./ownTeamCache";
+import { storeOwnTeam } from "./ownTeamCache";
 import { useOwnTeams } from "./useOwnTeams";
 
 export function AddTeamScreen(): ReactNode {
@@ -56,7 +56,7 @@ function AddTeamForm({ region, latestTeam }: AddTeamFormProps): ReactNode {
   });
   const submission = useFormSubmission(form, async (values) => {
     const teamCreation = { ...buildTeamInput(values), clientId };
-    cacheOwnTeam(dispatch, await createTeam({ teamCreation }).unwrap());
+    dispatch(storeOwnTeam(await createTeam({ teamCreation }).unwrap()));
     showToast(t("teams.add.saved"));
     if (isForAnnouncement) router.replace("/announcements/new");
     else goBack();

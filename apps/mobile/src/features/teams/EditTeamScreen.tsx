@@ -15,7 +15,7 @@ import { ArchiveTeamRow } from "./ArchiveTeamRow";
 import { TeamForm } from "./form/TeamForm";
 import { teamSchema } from "./form/teamSchema";
 import { buildTeamInput, buildTeamValues } from "./form/teamValues";
-import { cacheOwnTeam } from "./ownTeamCache";
+import { storeOwnTeam } from "./ownTeamCache";
 import { useOwnTeams } from "./useOwnTeams";
 
 export function EditTeamScreen(): ReactNode {
@@ -44,7 +44,7 @@ function EditTeamForm({ team }: { team: OwnTeam }): ReactNode {
   const form = useForm({ resolver: zodResolver(teamSchema), defaultValues: buildTeamValues(team) });
   const submission = useFormSubmission(form, async (values) => {
     const teamInput = buildTeamInput(values);
-    cacheOwnTeam(dispatch, await updateTeam({ id: team.id, teamInput }).unwrap());
+    dispatch(storeOwnTeam(await updateTeam({ id: team.id, teamInput }).unwrap()));
     showToast(t("teams.edit.saved"));
     goBack();
   });

@@ -1,23 +1,14 @@
 import type { OwnTeam } from "@amical/api-client";
-import {
-  type ButtonVariant,
-  Card,
-  EmptyState,
-  Icon,
-  ScreenScroll,
-  Touchable,
-  YStack,
-} from "@amical/ui";
+import { Card, EmptyState, Icon, ScreenScroll, Touchable, YStack } from "@amical/ui";
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import Plus from "lucide-react-native/icons/plus";
 import Shirt from "lucide-react-native/icons/shirt";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { OfflineNotice, OnlineButton } from "../../components/OnlineButton";
 import { QueryView } from "../../components/QueryView";
 import { usePullToRefresh } from "../../components/usePullToRefresh";
+import { AddTeamButton } from "./AddTeamButton";
 import { TeamBadges } from "./TeamBadges";
 import { TeamHeading } from "./TeamHeading";
 import { formatTeamName, formatTeamProfile } from "./teamLabels";
@@ -38,7 +29,7 @@ export function OwnTeamList(): ReactNode {
               title={t("teams.empty.title")}
               message={t("teams.empty.message")}
             >
-              <AddTeamButton variant="primary" />
+              <AddTeamButton />
             </EmptyState>
           ) : (
             <YStack gap="$3">
@@ -68,20 +59,5 @@ function OwnTeamCard({ team }: { team: OwnTeam }): ReactNode {
         <TeamPreferences team={team} />
       </Card>
     </Touchable>
-  );
-}
-
-function AddTeamButton({ variant }: { variant: ButtonVariant }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <>
-      <OnlineButton
-        label={t("teams.add.title")}
-        icon={Plus}
-        variant={variant}
-        onPress={() => router.navigate("/teams/new")}
-      />
-      <OfflineNotice />
-    </>
   );
 }

@@ -21,3 +21,13 @@ export function formatTeamProfile({ sport, category, level }: TeamSummary): stri
 export function formatPlayersPerSide(playersPerSide: number | null): string | undefined {
   return playersPerSide === null ? undefined : i18n.t("enums.playersPerSide", { playersPerSide });
 }
+
+/** Returns the labels of the optional details that `team` has: "Foot à 8", "Féminine", "D1". */
+export function listTeamDetails({ playersPerSide, gender, division }: TeamSummary): string[] {
+  const labels = [
+    formatPlayersPerSide(playersPerSide),
+    gender && i18n.t(`enums.gender.${gender}`),
+    division,
+  ];
+  return labels.filter((label): label is string => Boolean(label));
+}

@@ -20,7 +20,7 @@ const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 export type Command = Exclude<ClientFrame, PingFrame>;
 /** `null` when the socket was closed or the reply timed out: the command may or may not have run. */
-export type CommandReply = CommandAcceptedFrame | CommandRejectedFrame | null;
+type CommandReply = CommandAcceptedFrame | CommandRejectedFrame | null;
 
 /** Keeps one WebSocket open for the session, and reports its state and frames as actions. */
 export class RealtimeClient {

@@ -16,13 +16,13 @@ import { useTranslation } from "react-i18next";
 
 import { OfflineTag } from "../../../components/OfflineTag";
 import type { Query } from "../../../components/query";
-import { formatKickoffTime, formatLongDate } from "../../../lib/dates";
-import { formatDistance, joinDetails } from "../../../lib/text";
+import { formatLongKickoff } from "../../../lib/dates";
+import { formatDistance } from "../../../lib/text";
 import { PlaceRow } from "../../places/PlaceRow";
+import { openCoachProfile } from "../../teams/openCoachProfile";
 import { TeamHeading } from "../../teams/TeamHeading";
 import { formatPlayersPerSide, formatTeamProfile } from "../../teams/teamLabels";
 import { InterestCountBadge, SameLevelBadge } from "../badges";
-import { openTeamProfile } from "../routes";
 
 const STATUS_TONES: Record<AnnouncementStatus, Tone> = {
   open: "success",
@@ -45,7 +45,11 @@ export function AnnouncementOverview({
   );
   return (
     <YStack gap="$3">
-      {isOwn ? heading : <Touchable onPress={() => openTeamProfile(team)}>{heading}</Touchable>}
+      {isOwn ? (
+        heading
+      ) : (
+        <Touchable onPress={() => openCoachProfile(team.coachId, team.id)}>{heading}</Touchable>
+      )}
       <BadgeRow>
         <Badge tone={STATUS_TONES[status]} label={t(`announcements.status.${status}`)} />
         {announcement.isSameLevel && <SameLevelBadge />}
@@ -67,7 +71,7 @@ function ScheduleCard({ announcement }: { announcement: AnnouncementDetail }): R
     <Card gap={0} paddingVertical="$1">
       <Row
         icon={Calendar}
-        title={joinDetails(formatLongDate(announcement.date), formatKickoffTime(announcement))}
+        title={formatLongKickoff(announcement)}
         subtitle={formatPlayersPerSide(announcement.team.playersPerSide)}
       />
       <PlaceRow

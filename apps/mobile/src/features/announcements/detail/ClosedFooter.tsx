@@ -24,7 +24,7 @@ export function ClosedFooter({ announcement, status }: ClosedFooterProps): React
         <Banner tone="success" icon={CircleCheck} message={t("announcements.closed.ownMatch")} />
         <Button
           label={t("announcements.closed.viewMatch")}
-          onPress={() => router.navigate({ pathname: "/matches/[id]", params: { id: matchId } })}
+          onPress={() => router.navigate(`/matches/${matchId}`)}
         />
       </>
     );

@@ -5,10 +5,9 @@ import MessageCircle from "lucide-react-native/icons/message-circle";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { OfflineNotice, OnlineButton } from "../../../components/OnlineButton";
+import { AddTeamButton } from "../../teams/AddTeamButton";
 import { buildTeamOption } from "../../teams/teamOptions";
 import { useFeedFilters } from "../feed/useFeedFilters";
-import { openConversation } from "../routes";
 import { InterestOffer } from "./InterestOffer";
 
 /** Returns the team that filters Match mode if its category fits, else the server's first choice. */
@@ -44,7 +43,7 @@ export function InterestFooter({ announcement }: { announcement: AnnouncementDet
         <Button
           icon={MessageCircle}
           label={t("announcements.detail.messageCoach", { name: coach.firstName })}
-          onPress={() => openConversation(coach.id)}
+          onPress={() => router.navigate(`/conversations/${coach.id}`)}
         />
       )}
       {!offeredTeam && availableTeams.length > 0 && (
@@ -70,11 +69,7 @@ function AddTeamPrompt({ sport }: { sport: Sport }): ReactNode {
           sport: t(`enums.sport.${sport}`).toLowerCase(),
         })}
       </Text>
-      <OfflineNotice />
-      <OnlineButton
-        label={t("announcements.addTeam")}
-        onPress={() => router.navigate({ pathname: "/teams/new", params: { sport } })}
-      />
+      <AddTeamButton sport={sport} />
     </>
   );
 }

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 
 import { formatDistance, joinDetails } from "../../../lib/text";
 import { RecentForm } from "../../matches/RecentForm";
+import { openCoachProfile } from "../../teams/openCoachProfile";
 import { TeamHeading } from "../../teams/TeamHeading";
-import { openTeamProfile } from "../routes";
 
 type Opponent = { team: TeamSummary; distanceKm: number; recentForm: Outcome[] };
 
@@ -15,7 +15,7 @@ export function OpponentHeading({ opponent }: { opponent: Opponent }): ReactNode
   const { t } = useTranslation();
   const { team, distanceKm, recentForm } = opponent;
   return (
-    <Touchable onPress={() => openTeamProfile(team)}>
+    <Touchable onPress={() => openCoachProfile(team.coachId, team.id)}>
       <TeamHeading
         team={team}
         title={team.club}

@@ -1,12 +1,11 @@
 import { type AnnouncementDetail, useWithdrawAnnouncementMutation } from "@amical/api-client";
-import { IconButton, MenuSheet, useSheet, useToast } from "@amical/ui";
-import Ellipsis from "lucide-react-native/icons/ellipsis";
+import { type MenuItem, useSheet, useToast } from "@amical/ui";
 import MegaphoneOff from "lucide-react-native/icons/megaphone-off";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "../../../components/ConfirmSheet";
-import { useIsOffline } from "../../../store/hooks";
+import { OnlineMenuButton } from "../../../components/OnlineMenuButton";
 
 export function OwnAnnouncementMenuButton({
   announcement,
@@ -15,28 +14,19 @@ export function OwnAnnouncementMenuButton({
 }): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
-  const isOffline = useIsOffline();
-  const menuSheet = useSheet();
   const withdrawalSheet = useSheet();
   const [withdrawAnnouncement] = useWithdrawAnnouncementMutation();
+  const withdrawalItem: MenuItem = {
+    label: t("announcements.withdrawal.action"),
+    icon: MegaphoneOff,
+    isDestructive: true,
+    onPress: withdrawalSheet.open,
+  };
   return (
     <>
       {announcement.status === "open" && (
-        <IconButton icon={Ellipsis} label={t("common.moreActions")} onPress={menuSheet.open} />
+        <OnlineMenuButton title={t("announcements.detail.ownTitle")} items={[withdrawalItem]} />
       )}
-      <MenuSheet
-        sheet={menuSheet}
-        title={t("announcements.detail.ownTitle")}
-        items={[
-          {
-            label: t("announcements.withdrawal.action"),
-            icon: MegaphoneOff,
-            isDestructive: true,
-            disabledReason: isOffline ? t("common.needsConnection") : undefined,
-            onPress: withdrawalSheet.open,
-          },
-        ]}
-      />
       <ConfirmSheet
         sheet={withdrawalSheet}
         title={t("announcements.withdrawal.title")}

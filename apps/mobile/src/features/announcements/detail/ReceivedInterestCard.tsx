@@ -4,19 +4,18 @@ import {
   useAcceptInterestMutation,
   useDeclineInterestMutation,
 } from "@amical/api-client";
-import { Badge, Banner, Card, useSheet, useToast, XStack } from "@amical/ui";
+import { Badge, Banner, Card, IconButton, useSheet, useToast, XStack } from "@amical/ui";
 import { notificationAsync } from "expo-haptics";
 import { router } from "expo-router";
 import MapPin from "lucide-react-native/icons/map-pin";
+import MessageCircle from "lucide-react-native/icons/message-circle";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { OnlineButton } from "../../../components/OnlineButton";
-import { useAction } from "../../../components/useAction";
-import { getErrorMessage } from "../../../lib/apiError";
+import { useToastAction } from "../../../components/useToastAction";
 import { MatchWarnings } from "../../matches/MatchWarnings";
-import { MessageButton } from "./MessageButton";
 import { OpponentHeading } from "./OpponentHeading";
 
 type ReceivedInterestCardProps = { interest: ReceivedInterest; posterSide: Side };
@@ -32,13 +31,11 @@ export function ReceivedInterestCard({
   const [declineInterest] = useDeclineInterestMutation();
   const { id, team, coach, venue, status } = interest;
   const isPending = status === "pending";
-  const acceptance = useAction(async () => {
-    const { data: match, error } = await acceptInterest({ id });
-    // A banner would be unmounted with this card, if the interest has just been withdrawn.
-    if (!match) return showToast(getErrorMessage(error), "danger");
+  const acceptance = useToastAction(async () => {
+    const match = await acceptInterest({ id }).unwrap();
     void notificationAsync();
     showToast(t("announcements.received.accepted"));
-    router.navigate({ pathname: "/matches/[id]", params: { id: match.id } });
+    router.navigate(`/matches/${match.id}`);
   });
 
   return (
@@ -53,7 +50,12 @@ export function ReceivedInterestCard({
       )}
       {isPending && <MatchWarnings warnings={interest.warnings} opponentCategory={team.category} />}
       <XStack alignItems="center" justifyContent="space-between" gap="$2">
-        <MessageButton coach={coach} />
+        <IconButton
+          variant="outlined"
+          icon={MessageCircle}
+          label={t("announcements.detail.messageCoach", { name: coach.firstName })}
+          onPress={() => router.navigate(`/conversations/${coach.id}`)}
+        />
         {isPending ? (
           <>
             <OnlineButton

@@ -1,12 +1,12 @@
 import type { AnnouncementDetail } from "@amical/api-client";
-import { Button, useToast } from "@amical/ui";
+import { Button } from "@amical/ui";
 import Share from "lucide-react-native/icons/share";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAdapters } from "../../../adapters/context";
-import { getErrorMessage } from "../../../lib/apiError";
-import { formatKickoffTime, formatLongDate } from "../../../lib/dates";
+import { useToastAction } from "../../../components/useToastAction";
+import { formatLongKickoff } from "../../../lib/dates";
 import { getCurrentLanguage, i18n } from "../../../lib/i18n";
 import { joinDetails } from "../../../lib/text";
 import { formatPlayersPerSide, formatTeamProfile } from "../../teams/teamLabels";
@@ -16,7 +16,7 @@ function buildShareText(announcement: AnnouncementDetail): string {
   return [
     i18n.t("announcements.share.heading", { club: team.club }),
     joinDetails(formatTeamProfile(team), formatPlayersPerSide(team.playersPerSide)),
-    joinDetails(formatLongDate(announcement.date), formatKickoffTime(announcement)),
+    formatLongKickoff(announcement),
     i18n.t(`announcements.share.place.${side}`, { place }),
     i18n.t("announcements.share.link", { url: `${shareUrl}?language=${getCurrentLanguage()}` }),
   ].join("\n");
@@ -29,20 +29,14 @@ export function ShareAnnouncementButton({
 }): ReactNode {
   const { t } = useTranslation();
   const { share } = useAdapters();
-  const showToast = useToast();
-
-  function shareAnnouncement(): void {
-    share
-      .shareText(buildShareText(announcement))
-      .catch((error: unknown) => showToast(getErrorMessage(error), "danger"));
-  }
+  const sharing = useToastAction(() => share.shareText(buildShareText(announcement)));
 
   return (
     <Button
       variant="secondary"
       icon={Share}
       label={t("announcements.share.action")}
-      onPress={shareAnnouncement}
+      onPress={sharing.run}
     />
   );
 }

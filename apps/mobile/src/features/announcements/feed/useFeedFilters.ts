@@ -7,6 +7,7 @@ import {
 } from "../../../store/feedFilters";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { useOwnTeams } from "../../teams/useOwnTeams";
+import { useSelectedTeam } from "../../teams/useSelectedTeam";
 
 type FeedFilterState = {
   filters: FeedFilters;
@@ -19,7 +20,7 @@ export function useFeedFilters(): FeedFilterState {
   const dispatch = useAppDispatch();
   const filters = useAppSelector(selectFeedFilters);
   const teams = useOwnTeams().currentData;
-  const selectedTeam = teams?.find((team) => team.id === filters.teamId);
+  const selectedTeam = useSelectedTeam();
   return {
     filters: teams && !selectedTeam ? { ...filters, teamId: null } : filters,
     selectedTeam,

@@ -2,9 +2,10 @@ import { enumValues, fieldLimits, type OwnTeam } from "@amical/api-client";
 import { z } from "zod/mini";
 
 import { buildTextSchema } from "../../../lib/validation";
-import { challengeParamsSchema } from "../../challenges/challengeFormValues";
-import { getDefaultKickoff } from "../../challenges/defaultKickoff";
-import { addressSchema } from "../../places/address";
+import { getDefaultKickoff } from "../../matches/defaultKickoff";
+import { getPrefilledLocation, schedulePrefillSchema } from "../../matches/schedulePrefill";
+import { addressSchema, buildAddressValue } from "../../places/address";
+import { getTeamGround } from "../../teams/teamGround";
 
 export const announcementSchema = z.object({
   teamId: z.string(),
@@ -15,12 +16,9 @@ export const announcementSchema = z.object({
   note: buildTextSchema(fieldLimits.AnnouncementCreation.note),
 });
 
-const prefillSchema = z.extend(
-  z.pick(challengeParamsSchema, { date: true, time: true, place: true, lat: true, lng: true }),
-  { teamId: z.optional(z.string()) },
-);
+const prefillSchema = z.extend(schedulePrefillSchema, { teamId: z.optional(z.string()) });
 
-export type AnnouncementValues = z.input<typeof announcementSchema>;
+type AnnouncementValues = z.input<typeof announcementSchema>;
 export type AnnouncementPrefill = z.output<typeof prefillSchema>;
 
 /** Reads the route parameters of the form. Any link can set them, so malformed ones give no prefill. */
@@ -31,18 +29,15 @@ export function parsePrefill(routeParams: unknown): AnnouncementPrefill {
 /** Returns values that can be posted unchanged: `prefill`, completed from `team`. */
 export function buildDefaultValues(
   team: OwnTeam,
-  { date, time, place, lat, lng }: AnnouncementPrefill,
+  prefill: AnnouncementPrefill,
 ): AnnouncementValues {
   const kickoff = getDefaultKickoff(team);
   return {
     teamId: team.id,
-    date: date ?? kickoff.date,
-    time: time ?? kickoff.time,
+    date: prefill.date ?? kickoff.date,
+    time: prefill.time ?? kickoff.time,
     side: team.prefSide === "away" ? "away" : "home",
-    place:
-      place && lat !== undefined && lng !== undefined
-        ? { text: place, coordinates: { lat, lng } }
-        : { text: team.groundAddress, coordinates: { lat: team.groundLat, lng: team.groundLng } },
+    place: buildAddressValue(getPrefilledLocation(prefill) ?? getTeamGround(team)),
     note: "",
   };
 }

@@ -22,9 +22,9 @@ export function usePostAnnouncement(): (
   const [createAnnouncement] = useCreateAnnouncementMutation();
   const [clientId] = useState(randomUUID);
 
-  return async ({ place: { text, lat, lng }, ...values }) => {
+  return async ({ place, ...values }) => {
     const announcement = await createAnnouncement({
-      announcementCreation: { ...values, place: text, lat, lng, clientId },
+      announcementCreation: { ...values, ...place, clientId },
     }).unwrap();
     const { id } = announcement;
     dispatch(
@@ -34,7 +34,7 @@ export function usePostAnnouncement(): (
     );
     void notificationAsync();
     showToast(t("announcements.form.posted"));
-    router.replace({ pathname: "/announcements/[id]", params: { id } });
+    router.replace(`/announcements/${id}`);
     promptForPush();
   };
 }

@@ -1,8 +1,6 @@
-import type { CoachSummary, MatchDetail } from "@amical/api-client";
-import { Row, RowGroup, TextButton, useToast, XStack, YStack } from "@amical/ui";
-import { router } from "expo-router";
+import type { MatchDetail } from "@amical/api-client";
+import { Row, RowGroup, TextButton, useToast } from "@amical/ui";
 import Calendar from "lucide-react-native/icons/calendar";
-import User from "lucide-react-native/icons/user";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -12,7 +10,9 @@ import { formatDateWithYear, formatKickoffTime, formatLongDate } from "../../../
 import { joinDetails } from "../../../lib/text";
 import { DirectionsButton } from "../../places/DirectionsButton";
 import { PlaceRow } from "../../places/PlaceRow";
+import { CoachRow } from "../../teams/CoachRow";
 import { formatPlayersPerSide } from "../../teams/teamLabels";
+import { getOpponentTeam } from "../matchTeams";
 import { buildCalendarEvent } from "./matchExports";
 
 /** The date, place and opponent coach of a match. */
@@ -38,7 +38,13 @@ export function MatchFacts({ match }: { match: MatchDetail }): ReactNode {
         venue={match}
         trailing={isScheduled && <DirectionsButton address={match.place} />}
       />
-      {match.opponentCoach && <OpponentCoachRow coach={match.opponentCoach} />}
+      {match.opponentCoach && (
+        <CoachRow
+          coach={match.opponentCoach}
+          teamId={getOpponentTeam(match).id}
+          subtitle={t("matches.opponentCoach")}
+        />
+      )}
     </RowGroup>
   );
 }
@@ -54,25 +60,4 @@ function CalendarButton({ match }: { match: MatchDetail }): ReactNode {
     if (result !== "closed") showToast(t(`matches.calendar.${result}`), "danger");
   });
   return <TextButton label={t("matches.calendar.action")} onPress={addition.run} />;
-}
-
-function OpponentCoachRow({ coach }: { coach: CoachSummary }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <XStack alignItems="center" gap="$3">
-      <YStack flex={1}>
-        <Row
-          icon={User}
-          title={`${coach.firstName} ${coach.lastName}`}
-          subtitle={t("matches.opponentCoach")}
-          trailing={null}
-          onPress={() => router.navigate(`/coaches/${coach.id}`)}
-        />
-      </YStack>
-      <TextButton
-        label={t("common.message")}
-        onPress={() => router.navigate(`/conversations/${coach.id}`)}
-      />
-    </XStack>
-  );
 }

@@ -1,11 +1,11 @@
 import { type MatchDetail, useListLeastUsedPlayersQuery } from "@amical/api-client";
-import { Button, Row, RowGroup, Section, Text, useToast } from "@amical/ui";
+import { Button, RowGroup, Section, Text, useToast } from "@amical/ui";
 import Share from "lucide-react-native/icons/share";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAdapters } from "../../../adapters/context";
-import { ShirtNumber } from "../../teams/ShirtNumber";
+import { PlayerRow } from "../../teams/PlayerRow";
 import { MatchSection } from "../MatchSection";
 import { formatMatchDetails } from "./matchExports";
 import { MatchFacts } from "./MatchFacts";
@@ -50,13 +50,12 @@ function LeastUsedPlayerSection({ matchId }: { matchId: string }): ReactNode {
     <Section title={t("matches.leastUsed.title")}>
       <RowGroup>
         {players.map((player) => (
-          <Row
+          <PlayerRow
             key={player.id}
-            title={player.name}
-            leading={<ShirtNumber number={player.number} />}
+            player={player}
             trailing={
               <Text variant="caption">
-                {t("matches.leastUsed.matchCount", { count: player.matchCount })}
+                {t("statistics.playingTime.matchCount", { count: player.matchCount })}
               </Text>
             }
           />

@@ -1,5 +1,5 @@
 import type { MatchDetail } from "@amical/api-client";
-import { Banner, Button, useSheet, useToast, XStack, YStack } from "@amical/ui";
+import { Banner, Button, useSheet, XStack, YStack } from "@amical/ui";
 import { impactAsync } from "expo-haptics";
 import Clock from "lucide-react-native/icons/clock";
 import CloudOff from "lucide-react-native/icons/cloud-off";
@@ -10,8 +10,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "../../../components/ConfirmSheet";
-import { useAction } from "../../../components/useAction";
-import { getErrorMessage } from "../../../lib/apiError";
+import { useToastAction } from "../../../components/useToastAction";
 import { useAppDispatch, useAppSelector, useIsOffline } from "../../../store/hooks";
 import { sendClockCommand } from "../../../store/realtime/commands";
 import { selectIsSocketConnected } from "../../../store/realtime/connection";
@@ -47,14 +46,11 @@ type ClockButtonProps = { match: MatchDetail; isDisabled: boolean };
 function PauseButton({ match, isDisabled }: ClockButtonProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const showToast = useToast();
   const isPaused = match.state === "paused";
-  const toggle = useAction(() =>
-    dispatch(sendClockCommand(isPaused ? "match.resume" : "match.pause", match.id)).then(
-      () => impactAsync(),
-      (error: unknown) => showToast(getErrorMessage(error), "danger"),
-    ),
-  );
+  const toggle = useToastAction(async () => {
+    await dispatch(sendClockCommand(isPaused ? "match.resume" : "match.pause", match.id));
+    void impactAsync();
+  });
   return (
     <Button
       label={t(isPaused ? "live.resume" : "live.pause")}

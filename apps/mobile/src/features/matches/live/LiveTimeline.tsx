@@ -1,5 +1,5 @@
 import type { MatchDetail } from "@amical/api-client";
-import { Ball, Card, IconButton, Section, Text, TextButton, useSheet, useToast } from "@amical/ui";
+import { Ball, Card, IconButton, Section, Text, TextButton, useSheet } from "@amical/ui";
 import Trash from "lucide-react-native/icons/trash";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { type ReactNode, useState } from "react";
@@ -7,8 +7,7 @@ import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { OfflineNotice } from "../../../components/OnlineButton";
-import { useAction } from "../../../components/useAction";
-import { getErrorMessage } from "../../../lib/apiError";
+import { useToastAction } from "../../../components/useToastAction";
 import { useAppDispatch, useIsOffline } from "../../../store/hooks";
 import { deleteGoal } from "./deleteGoal";
 import { GoalList } from "./GoalList";
@@ -81,12 +80,7 @@ type DeleteDuplicateButtonProps = { matchId: string; goal: DisplayedGoal };
 function DeleteDuplicateButton({ matchId, goal }: DeleteDuplicateButtonProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const showToast = useToast();
-  const deletion = useAction(() =>
-    dispatch(deleteGoal(matchId, goal.clientId)).catch((error: unknown) =>
-      showToast(getErrorMessage(error), "danger"),
-    ),
-  );
+  const deletion = useToastAction(() => dispatch(deleteGoal(matchId, goal.clientId)));
   return (
     <IconButton
       icon={Trash}

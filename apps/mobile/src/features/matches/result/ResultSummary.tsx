@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { formatAge, MINUTE_MS } from "../../../lib/dates";
+import { formatCoachName } from "../../../lib/text";
 import { useServerNow } from "../../../store/hooks";
 import { formatClub, formatScore } from "../matchLabels";
 import { getOpponentTeam, getOwnTeam } from "../matchTeams";
@@ -22,7 +23,7 @@ function getResultStep({ state, ownReport, opponentReport }: MatchDetail): Resul
 /** Returns the name of the opposing coach, or of their club when that coach is hidden. */
 function formatOpponent(match: MatchDetail): string {
   const coach = match.opponentCoach;
-  return coach ? `${coach.firstName} ${coach.lastName}` : formatClub(getOpponentTeam(match));
+  return coach ? formatCoachName(coach) : formatClub(getOpponentTeam(match));
 }
 
 function useReportAge(report: ScoreReport | null): string | undefined {

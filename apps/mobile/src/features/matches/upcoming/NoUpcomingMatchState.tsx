@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { OfflineNotice, OnlineButton } from "../../../components/OnlineButton";
 import { useOwnTeams } from "../../teams/useOwnTeams";
 
 export function NoUpcomingMatchState(): ReactNode {
@@ -12,7 +13,8 @@ export function NoUpcomingMatchState(): ReactNode {
   if (teams?.length === 0) {
     return (
       <EmptyState title={title} message={t("matches.upcoming.noTeamMessage")}>
-        <Button
+        <OfflineNotice />
+        <OnlineButton
           label={t("matches.upcoming.addFirstTeam")}
           onPress={() => router.navigate("/teams/new")}
         />

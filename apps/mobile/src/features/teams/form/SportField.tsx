@@ -5,7 +5,7 @@ import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { FormChoiceField } from "../../../components/form/FormChoiceField";
-import { useSportOptions } from "../teamFilterOptions";
+import { useSportOptions } from "../enumOptions";
 import type { TeamFieldsProps } from "./teamSchema";
 
 export function SportField({

@@ -13,7 +13,7 @@ import { ScreenHeader } from "../../../components/ScreenHeader";
 import type { Action } from "../../../components/useAction";
 import { ADDRESS_CARET_MARGIN, AddressField } from "../../places/AddressField";
 import { useRegionOptions } from "../../places/regions";
-import { useCategoryOptions, useLevelOptions } from "../teamFilterOptions";
+import { useCategoryOptions, useLevelOptions } from "../enumOptions";
 import { CrestField } from "./CrestField";
 import { OptionalFields } from "./OptionalFields";
 import { PlayerFields } from "./PlayerFields";

@@ -2,15 +2,15 @@
 
 import type { OwnTeam, PlayerInput, Region, Sport, TeamInput } from "@amical/api-client";
 
-import { EMPTY_ADDRESS } from "../../places/address";
+import { buildAddressValue, EMPTY_ADDRESS } from "../../places/address";
+import { getTeamGround } from "../teamGround";
 import type { TeamValues, ValidTeamValues } from "./teamSchema";
 
 type ClubValues = Pick<TeamValues, "club" | "kitColor" | "region" | "groundAddress">;
 
 function buildClubValues(team: OwnTeam): ClubValues {
-  const { club, kitColor, region, groundAddress, groundLat, groundLng } = team;
-  const coordinates = { lat: groundLat, lng: groundLng };
-  return { club, kitColor, region, groundAddress: { text: groundAddress, coordinates } };
+  const { club, kitColor, region } = team;
+  return { club, kitColor, region, groundAddress: buildAddressValue(getTeamGround(team)) };
 }
 
 /** A coach's teams usually belong to one club, so a new one starts with that of `latestTeam`. */
@@ -57,7 +57,7 @@ export function buildTeamValues(team: OwnTeam): TeamValues {
 export function buildTeamInput(values: ValidTeamValues): TeamInput {
   return {
     ...values,
-    groundAddress: values.groundAddress.text,
+    groundAddress: values.groundAddress.place,
     groundLat: values.groundAddress.lat,
     groundLng: values.groundAddress.lng,
     division: values.division || null,

@@ -7,7 +7,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ShirtNumber } from "../ShirtNumber";
+import { PlayerRow } from "../PlayerRow";
 import type { SquadLine } from "./parseSquad";
 import { SHIRT_NUMBER_LIMITS } from "./shirtNumbers";
 
@@ -38,13 +38,7 @@ function SquadLineRow({ line }: { line: SquadLine }): ReactNode {
   const { t } = useTranslation();
   switch (line.kind) {
     case "player":
-      return (
-        <Row
-          title={line.player.name}
-          leading={<ShirtNumber number={line.player.number} />}
-          trailing={<Icon icon={Check} color="primary" />}
-        />
-      );
+      return <PlayerRow player={line.player} trailing={<Icon icon={Check} color="primary" />} />;
     case "heading":
       return (
         <Row icon={Minus} tone="neutral" title={line.text} subtitle={t("teams.squad.heading")} />

@@ -9,7 +9,7 @@ const REMARK = /\(\p{L}[^()]*\)|\b\d+ ?ans\b/gu;
 /** A number, a date or a time; an initial; a word. Bullets, emoji and punctuation match none. */
 const TOKEN = /\d+(?:[.,/:h]\d+)*|\p{L}\.|\p{L}[\p{L}\p{M}\d]*(?:['’‐-]\p{L}+)*/gu;
 
-export type PlayerError =
+type PlayerError =
   | "missingNumber"
   | "missingName"
   | "invalidNumber"
