@@ -1,5 +1,3 @@
-import type { Page } from "@playwright/test";
-
 import {
   getButton,
   getField,
@@ -8,14 +6,9 @@ import {
   selectOption,
   waitForSheetToClose,
 } from "./support/actions";
-import { createCoach, PASSWORD, waitForMail } from "./support/api";
+import { createCoach, PASSWORD, setServerClockOffset, waitForMail } from "./support/api";
 import { expect, test } from "./support/fixtures";
-
-async function submitSignIn(page: Page, email: string, password = PASSWORD) {
-  await getField(page, "E-mail").fill(email);
-  await getField(page, "Password").fill(password);
-  await pressButton(page, "Sign in");
-}
+import { submitSignIn } from "./support/forms";
 
 test("acceptance 1: sign-in is refused until the mail link is opened", async ({
   api,
@@ -52,7 +45,7 @@ test("a coach resets a forgotten password", async ({ api, openPhone }) => {
   await getField(page, "E-mail").fill(email);
   await pressButton(page, "Forgot password");
   // The verification mail counts against the limit of one mail a minute.
-  await api.request("POST", "/dev/clock", { offsetSeconds: 60 });
+  await setServerClockOffset(api, 1);
   await pressButton(page, "Send the link");
 
   const mailPage = await page.context().newPage();

@@ -1,25 +1,18 @@
 import type { Page } from "@playwright/test";
 
 import {
-  acceptNextDialog,
   getButton,
   getField,
   getText,
   openTab,
+  pressAndAcceptDialog,
   pressButton,
-  selectOption,
   waitForSheetToClose,
 } from "./support/actions";
 import { postAnnouncement } from "./support/announcements";
-import {
-  createCoach,
-  createTeam,
-  createUniqueName,
-  getParisSlot,
-  PASSWORD,
-  VINCENNES,
-} from "./support/api";
+import { createCoach, createTeam, createUniqueName, getParisSlot, VINCENNES } from "./support/api";
 import { expect, test } from "./support/fixtures";
+import { submitNewTeam, submitSignIn } from "./support/forms";
 import { createOpponents } from "./support/matches";
 
 /** 35 km from Montreuil. */
@@ -49,17 +42,7 @@ test("acceptance 3: a new team's announcement appears for another coach", async 
     coach: await createCoach(api),
     path: "/teams/new?next=announcement",
   });
-  await getField(page, "Club").fill(club);
-  await getField(page, "Team name").fill("U13 A");
-  await pressButton(page, /^Category/);
-  await selectOption(page, "U13");
-  await waitForSheetToClose(page);
-  await selectOption(page, "Advanced");
-  await getField(page, "Home ground").fill(
-    "Stade Jean Bouin, 5 av. de Verdun, 92130 Issy les Moulineaux",
-  );
-  await pressButton(page, /^Issy-les-Moulineaux/);
-  await pressButton(page, "Save");
+  await submitNewTeam(page, club);
 
   await getField(page, "Date").fill(getParisSlot({ days: 1 }).date);
   await getField(page, "Time").fill("18:00");
@@ -163,19 +146,14 @@ test("a shared link opens the announcement after sign-in", async ({ api, openPho
   const { homeCoach, homeTeam, awayCoach } = await createOpponents(api);
   const { id } = await postAnnouncement(homeCoach, homeTeam);
   const posterPage = await openPhone({ coach: homeCoach, path: `/announcements/${id}` });
-  const [sharedText] = await Promise.all([
-    acceptNextDialog(posterPage),
-    pressButton(posterPage, "Share the announcement"),
-  ]);
+  const sharedText = await pressAndAcceptDialog(posterPage, "Share the announcement");
   expect(sharedText).toContain(`${homeTeam.club} is looking for a friendly`);
 
   await posterPage.goto(sharedText.slice(sharedText.indexOf("http")));
   const appUrl = await posterPage.locator('a[href^="amical:"]').getAttribute("href");
   const page = await openPhone({ path: appUrl?.replace("amical:/", "") });
   await pressButton(page, "Sign in");
-  await getField(page, "E-mail").fill(awayCoach.email);
-  await getField(page, "Password").fill(PASSWORD);
-  await pressButton(page, "Sign in");
+  await submitSignIn(page, awayCoach.email);
 
   await expect(getButton(page, "I'm interested")).toBeVisible();
   await pressButton(page, "Back");

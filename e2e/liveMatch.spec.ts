@@ -2,8 +2,9 @@ import type { MatchDetail } from "@amical/api-client";
 import type { Page } from "@playwright/test";
 
 import { getButton, getText, pressButton, waitForSheetToClose } from "./support/actions";
+import { setServerClockOffset } from "./support/api";
 import { test as base, expect } from "./support/fixtures";
-import { addGoal, endMatch, setServerClockOffset, setVisibility } from "./support/liveMatch";
+import { addGoal, endMatch, setVisibility } from "./support/liveMatch";
 import { createOpponents, type Opponents, scheduleMatch } from "./support/matches";
 
 type LiveMatch = Opponents & { path: string; homePage: Page; awayPage: Page };

@@ -1,5 +1,5 @@
-import { acceptNextDialog, getButton, getField, getText, pressButton } from "./support/actions";
-import { getParisSlot, MONTREUIL } from "./support/api";
+import { getButton, getField, getText, pressAndAcceptDialog, pressButton } from "./support/actions";
+import { getParisSlot, MONTREUIL, setServerClockOffset } from "./support/api";
 import { expect, test } from "./support/fixtures";
 import { createOpponents, scheduleMatch } from "./support/matches";
 
@@ -35,7 +35,7 @@ test("a match is passed to the calendar, maps and messaging apps", async ({ api,
   };
 
   for (const [buttonName, expectedTexts] of Object.entries(expectedTextsByButton)) {
-    const [dialogText] = await Promise.all([acceptNextDialog(page), pressButton(page, buttonName)]);
+    const dialogText = await pressAndAcceptDialog(page, buttonName);
 
     for (const expectedText of expectedTexts) expect(dialogText).toContain(expectedText);
   }
@@ -46,7 +46,7 @@ test("the reminder of the day before opens the match", async ({ api, openPhone }
   await scheduleMatch(opponents, getParisSlot({ days: 2 }));
   const page = await openPhone({ coach: opponents.homeCoach, path: "/notifications" });
 
-  await api.request("POST", "/dev/clock", { offsetSeconds: 26 * 3600 });
+  await setServerClockOffset(api, 26 * 60);
   await pressButton(page, /Your match is coming up/);
 
   await expect(getButton(page, "Start the match")).toBeDisabled();

@@ -1,5 +1,11 @@
 import { SEED_PASSWORD } from "../dev/testLogins";
-import { acceptNextDialog, getButton, getText, pressButton, selectOption } from "./support/actions";
+import {
+  getButton,
+  getText,
+  pressAndAcceptDialog,
+  pressButton,
+  selectOption,
+} from "./support/actions";
 import { createTeam, getParisSlot, signIn } from "./support/api";
 import { expect, test } from "./support/fixtures";
 import { createConfirmedMatch, createOpponents, findMatch, scheduleMatch } from "./support/matches";
@@ -41,10 +47,7 @@ test("the shared image of a result names no player", async ({ api, openPhone }) 
   const page = await openPhone({ coach, path: `/matches/${match.id}` });
   await pressButton(page, "Share the result");
 
-  const [imageText] = await Promise.all([
-    acceptNextDialog(page),
-    pressButton(page, "Share the image"),
-  ]);
+  const imageText = await pressAndAcceptDialog(page, "Share the image");
 
   expect(imageText).toContain(`${match.homeScore}\u00a0–\u00a0${match.awayScore}`);
   expect(scorerNames).not.toEqual([]);

@@ -1,5 +1,6 @@
 import { getButton, getText, pressButton, selectOption } from "./support/actions";
-import { createCoach, createTeam, getParisSlot, MONTREUIL } from "./support/api";
+import { postAnnouncement } from "./support/announcements";
+import { createCoach, createTeam } from "./support/api";
 import { expect, test } from "./support/fixtures";
 import { createOpponents, scheduleMatch } from "./support/matches";
 import { allowPush, listPushes } from "./support/messages";
@@ -53,12 +54,7 @@ test("the grouped notification opens Match mode with the new announcement", asyn
   const page = await openPhone({ coach: reader });
   await selectOption(page, "Coach mode");
   await pressButton(page, /^Notifications/);
-  await poster.request("POST", "/announcements", {
-    teamId: team.id,
-    side: "home",
-    ...MONTREUIL,
-    ...getParisSlot({ days: 3 }),
-  });
+  await postAnnouncement(poster, team);
 
   await pressButton(page, /New announcements/);
 

@@ -11,6 +11,7 @@ import {
 } from "./support/actions";
 import { createCoach, createTeam } from "./support/api";
 import { expect, test } from "./support/fixtures";
+import { submitNewTeam } from "./support/forms";
 import { createConfirmedMatch, createOpponents, scheduleMatch } from "./support/matches";
 
 async function openEditTeam(profilePage: Page) {
@@ -25,17 +26,7 @@ test("a team added with a full address gets its commune and region", async ({ ap
   await selectOption(page, "Teams");
   await pressButton(page, "Add team");
 
-  await getField(page, "Club").fill("FC Issy");
-  await getField(page, "Team name").fill("U13 A");
-  await pressButton(page, /^Category/);
-  await selectOption(page, "U13");
-  await waitForSheetToClose(page);
-  await selectOption(page, "Advanced");
-  await getField(page, "Home ground").fill(
-    "Stade Jean Bouin, 5 av. de Verdun, 92130 Issy les Moulineaux",
-  );
-  await pressButton(page, /^Issy-les-Moulineaux/);
-  await pressButton(page, "Save");
+  await submitNewTeam(page, "FC Issy");
 
   await expect(getButton(page, /FC Issy · U13 A/)).toBeVisible();
   const { items } = await coach.request<PageOwnTeam>("GET", "/me/teams");

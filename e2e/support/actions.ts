@@ -30,9 +30,12 @@ export async function openTab(page: Page, name: string) {
   await page.getByRole("tab", { name }).click();
 }
 
-/** Accepts the next dialog of a browser adapter and resolves to its text. */
-export async function acceptNextDialog(page: Page) {
-  const dialog = await page.waitForEvent("dialog");
-  await dialog.accept();
-  return dialog.message();
+/** Presses a button that opens the dialog of a browser adapter, accepts it and returns its text. */
+export async function pressAndAcceptDialog(page: Page, name: string) {
+  const dialogText = page.waitForEvent("dialog").then(async (dialog) => {
+    await dialog.accept();
+    return dialog.message();
+  });
+  await pressButton(page, name);
+  return dialogText;
 }

@@ -38,6 +38,10 @@ export function createApi(url: string, token?: string) {
   };
 }
 
+export async function setServerClockOffset(api: Api, offsetMinutes: number) {
+  await api.request("POST", "/dev/clock", { offsetSeconds: offsetMinutes * 60 });
+}
+
 export async function waitForMail(api: Api, email: string, subject: string | RegExp) {
   let mail: Mail | undefined;
   await expect(async () => {

@@ -2,11 +2,6 @@ import { en } from "@amical/locales";
 import type { Page } from "@playwright/test";
 
 import { pressButton, waitForSheetToClose } from "./actions";
-import type { Api } from "./api";
-
-export async function setServerClockOffset(api: Api, minutes: number) {
-  await api.request("POST", "/dev/clock", { offsetSeconds: minutes * 60 });
-}
 
 /** Moves the app to the background or back, which `AppState` reads from the page's visibility. */
 export async function setVisibility(page: Page, visibilityState: "hidden" | "visible") {

@@ -15,6 +15,7 @@ import {
   createTeam,
   getParisSlot,
   MONTREUIL,
+  setServerClockOffset,
   VINCENNES,
 } from "./api";
 
@@ -67,10 +68,10 @@ export async function createConfirmedMatch(
 ) {
   const { id } = await scheduleMatch(opponents);
   const path = `/matches/${id}/score-report`;
-  await api.request("POST", "/dev/clock", { offsetSeconds: 3600 });
+  await setServerClockOffset(api, 60);
   await opponents.awayCoach.request("PUT", path, score);
   const match = await opponents.homeCoach.request<MatchDetail>("PUT", path, score);
-  await api.request("POST", "/dev/clock", { offsetSeconds: 0 });
+  await setServerClockOffset(api, 0);
   return match;
 }
 

@@ -1,7 +1,7 @@
 import type { PageChatMessage } from "@amical/api-client";
 import { expect, type Page } from "@playwright/test";
 
-import { acceptNextDialog, getField, pressButton } from "./actions";
+import { getField, pressAndAcceptDialog, pressButton } from "./actions";
 import type { Api, Coach } from "./api";
 
 type Push = { pushToken: string; title: string; body: string; data: Record<string, string> };
@@ -28,9 +28,8 @@ export async function listPushes(api: Api, page: Page) {
 /** Presses `buttonName`, allows notifications, and waits for the push token to be registered. */
 export async function allowPush(page: Page, buttonName: string) {
   await Promise.all([
-    acceptNextDialog(page),
     page.waitForResponse("**/me/push-token"),
-    pressButton(page, buttonName),
+    pressAndAcceptDialog(page, buttonName),
   ]);
 }
 

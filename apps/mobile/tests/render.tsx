@@ -71,6 +71,10 @@ export async function selectOption(name: string | RegExp) {
   await advanceTime(1000);
 }
 
+export async function toggleCheckbox(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole("checkbox", { name }));
+}
+
 export async function fillField(label: string, text: string) {
   await userEvent.paste(await screen.findByLabelText(label), text);
 }

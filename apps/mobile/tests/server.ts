@@ -1,4 +1,4 @@
-import type { ErrorResponse } from "@amical/api-client";
+import type { ErrorResponse, OwnTeam, PageOwnTeam } from "@amical/api-client";
 import { http, HttpResponse, type JsonBodyType } from "msw";
 import { setupServer } from "msw/native";
 
@@ -53,4 +53,8 @@ export function mockRouteError(
 
 export function mockNetworkError(method: Method, path: string) {
   server.use(http[method](API_URL + path, () => HttpResponse.error()));
+}
+
+export function mockOwnTeams(...teams: OwnTeam[]) {
+  mockRoute<PageOwnTeam>("get", "/me/teams", buildPage(teams));
 }

@@ -93,7 +93,8 @@ it("keeps the stored cache under 2 MB", async () => {
     void store.dispatch(api.endpoints.messagePages.initiate({ coachId: String(index) }));
   await advanceTime(1000);
 
-  const byteCount = Buffer.byteLength((await AsyncStorage.getItem(CACHE_STORAGE_KEY)) ?? "");
+  const storedCache = (await AsyncStorage.getItem(CACHE_STORAGE_KEY)) ?? "";
+  const byteCount = new TextEncoder().encode(storedCache).length;
   expect(byteCount).toBeGreaterThan(1_000_000);
   expect(byteCount).toBeLessThan(2_000_000);
 });

@@ -3,9 +3,7 @@ import { randomUUID } from "expo-crypto";
 
 import { MINUTE_MS } from "../../src/lib/dates";
 import { buildKickoff, buildMatch, MATCH_ID } from "./matches";
-import { OWN_TEAM_ID } from "./teams";
-
-export const OWN_PLAYER = { id: "00000000-0000-4000-8000-000000000109", number: 9, name: "Noah" };
+import { NOAH, OWN_TEAM_ID } from "./teams";
 
 /** By default a home match against FC Vincennes at 0–0, at the start of its 11th minute. */
 export function buildLiveMatch(fields: Partial<MatchDetail> = {}): MatchDetail {
@@ -14,7 +12,7 @@ export function buildLiveMatch(fields: Partial<MatchDetail> = {}): MatchDetail {
     state: "live",
     startedAt: new Date(Date.now() - 10 * MINUTE_MS).toISOString(),
     minute: 11,
-    homePlayers: [OWN_PLAYER],
+    homePlayers: [NOAH],
     ...fields,
   });
 }
@@ -25,7 +23,7 @@ export function buildGoalCommand(fields: Partial<AddGoalCommand> = {}): AddGoalC
     clientId: randomUUID(),
     matchId: MATCH_ID,
     teamId: OWN_TEAM_ID,
-    playerId: OWN_PLAYER.id,
+    playerId: NOAH.id,
     minute: 11,
     ...fields,
   };

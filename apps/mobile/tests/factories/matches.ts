@@ -23,7 +23,7 @@ export const DELETED_TEAM: MatchTeamSummary = {
   deleted: true,
 };
 
-export function buildMatchTeam(team: TeamSummary): MatchTeamSummary {
+function buildMatchTeam(team: TeamSummary): MatchTeamSummary {
   const { id, coachId, club, name, category, kitColor } = team;
   return { id, coachId, club, name, category, kitColor, deleted: false };
 }

@@ -1,15 +1,6 @@
-import type { OwnPlayer, TeamSeason } from "@amical/api-client";
+import type { TeamSeason } from "@amical/api-client";
 
-export const INES: OwnPlayer = {
-  id: "00000000-0000-4000-8000-000000000107",
-  name: "Inès",
-  number: 7,
-};
-export const NOAH: OwnPlayer = {
-  id: "00000000-0000-4000-8000-000000000109",
-  name: "Noah",
-  number: 9,
-};
+import { INES, NOAH } from "./teams";
 
 export function buildTeamSeason(fields: Partial<TeamSeason> = {}): TeamSeason {
   const scorer = { ...NOAH, matchCount: 2, goalCount: 4 };

@@ -1,11 +1,20 @@
-import type { OwnTeam } from "@amical/api-client";
+import type { OwnPlayer, OwnTeam, PublicTeam } from "@amical/api-client";
 
 import { OTHER_COACH_ID, OWN_COACH_ID } from "./coaches";
 
-type PublicTeam = Omit<OwnTeam, "players">;
-
 export const OWN_TEAM_ID = "00000000-0000-4000-8000-000000000011";
 export const OTHER_TEAM_ID = "00000000-0000-4000-8000-000000000012";
+
+export const INES: OwnPlayer = {
+  id: "00000000-0000-4000-8000-000000000107",
+  name: "Inès",
+  number: 7,
+};
+export const NOAH: OwnPlayer = {
+  id: "00000000-0000-4000-8000-000000000109",
+  name: "Noah",
+  number: 9,
+};
 
 export function buildOtherTeam(fields: Partial<PublicTeam> = {}): PublicTeam {
   return {

@@ -1,4 +1,4 @@
-import type { AnnouncementDetail, PageAnnouncementCard, PageOwnTeam } from "@amical/api-client";
+import type { AnnouncementDetail, PageAnnouncementCard } from "@amical/api-client";
 import { screen, waitFor } from "@testing-library/react-native";
 
 import {
@@ -8,7 +8,7 @@ import {
 } from "../../../tests/factories/announcements";
 import { buildOwnTeam, OWN_TEAM_ID } from "../../../tests/factories/teams";
 import { fillField, pressButton, renderScreen, selectOption } from "../../../tests/render";
-import { buildPage, mockRoute, mockRouteError } from "../../../tests/server";
+import { buildPage, mockOwnTeams, mockRoute, mockRouteError } from "../../../tests/server";
 import { CreateAnnouncementScreen } from "./CreateAnnouncementScreen";
 
 const SECOND_TEAM = buildOwnTeam({
@@ -22,7 +22,7 @@ const SECOND_TEAM = buildOwnTeam({
 const BOTH_TEAMS = [buildOwnTeam(), SECOND_TEAM];
 
 function renderForm({ teams = [buildOwnTeam()], params = {} } = {}) {
-  mockRoute<PageOwnTeam>("get", "/me/teams", buildPage(teams));
+  mockOwnTeams(...teams);
   return renderScreen(CreateAnnouncementScreen, { params });
 }
 

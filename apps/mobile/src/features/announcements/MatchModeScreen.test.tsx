@@ -1,5 +1,5 @@
-import type { AnnouncementCard, PageAnnouncementCard, PageOwnTeam } from "@amical/api-client";
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import type { AnnouncementCard, PageAnnouncementCard } from "@amical/api-client";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { ANNOUNCEMENT_ID, buildAnnouncement } from "../../../tests/factories/announcements";
 import { buildOwnTeam, OWN_TEAM_ID } from "../../../tests/factories/teams";
@@ -9,8 +9,9 @@ import {
   renderScreen,
   selectOption,
   setNetworkConnected,
+  toggleCheckbox,
 } from "../../../tests/render";
-import { buildPage, mockNetworkError, mockRoute } from "../../../tests/server";
+import { buildPage, mockNetworkError, mockOwnTeams, mockRoute } from "../../../tests/server";
 import { feedFiltersChanged } from "../../store/feedFilters";
 import { MatchModeScreen } from "./MatchModeScreen";
 
@@ -22,7 +23,7 @@ async function renderFeed({
   announcements = [buildAnnouncement()],
   teams = [buildOwnTeam()],
 } = {}) {
-  mockRoute<PageOwnTeam>("get", "/me/teams", buildPage(teams));
+  mockOwnTeams(...teams);
   const requests = mockFeed(announcements);
   const view = await renderScreen(MatchModeScreen);
   await screen.findByText(announcements[0]?.team.club ?? "No announcements yet — post one");
@@ -30,10 +31,6 @@ async function renderFeed({
     ...view,
     getLastQuery: () => Object.fromEntries(requests.at(-1)?.url.searchParams ?? []),
   };
-}
-
-async function toggleChip(name: string) {
-  await userEvent.press(await screen.findByRole("checkbox", { name }));
 }
 
 it.each([
@@ -75,7 +72,7 @@ it("sorts by soonest kickoff", async () => {
 it("filters by the only team in one tap", async () => {
   const { getLastQuery } = await renderFeed();
 
-  await toggleChip("For my team");
+  await toggleCheckbox("For my team");
 
   await waitFor(() =>
     expect(getLastQuery()).toMatchObject({ teamId: OWN_TEAM_ID, radiusKm: "30" }),
@@ -103,7 +100,7 @@ it("ignores a remembered team that the coach no longer has", async () => {
 
 it("offers a wider radius when nothing is found", async () => {
   const { getLastQuery } = await renderFeed({ announcements: [] });
-  await toggleChip("For my team");
+  await toggleCheckbox("For my team");
 
   await pressButton("Search up to 50 km");
 
@@ -112,7 +109,7 @@ it("offers a wider radius when nothing is found", async () => {
 
 it("offers to clear the date when nothing is found", async () => {
   await renderFeed({ announcements: [] });
-  await toggleChip("This weekend");
+  await toggleCheckbox("This weekend");
 
   await pressButton("Search all dates");
 

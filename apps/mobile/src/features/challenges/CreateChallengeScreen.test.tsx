@@ -3,8 +3,6 @@ import type {
   ChallengePreview,
   CoachProfile,
   MatchDetail,
-  OwnTeam,
-  PageOwnTeam,
   TeamProfile,
 } from "@amical/api-client";
 import { screen } from "@testing-library/react-native";
@@ -15,14 +13,10 @@ import { buildMatch, MATCH_ID } from "../../../tests/factories/matches";
 import { buildCoachProfile, buildTeamProfile } from "../../../tests/factories/search";
 import { buildOwnTeam, OTHER_TEAM_ID, OWN_TEAM_ID } from "../../../tests/factories/teams";
 import { fillField, pressButton, renderScreen, selectOption } from "../../../tests/render";
-import { buildPage, mockNetworkError, mockRoute, mockRouteError } from "../../../tests/server";
+import { mockNetworkError, mockOwnTeams, mockRoute, mockRouteError } from "../../../tests/server";
 import { CreateChallengeScreen } from "./CreateChallengeScreen";
 
 const IVRY_PARAMS = { place: "Stade Clerville, Ivry-sur-Seine", lat: "48.81", lng: "2.38" };
-
-function mockOwnTeams(...teams: OwnTeam[]) {
-  mockRoute<PageOwnTeam>("get", "/me/teams", buildPage(teams));
-}
 
 function mockOpponentTeams(...teams: TeamProfile[]) {
   mockRoute<CoachProfile>("get", "/coaches/:id", buildCoachProfile({ teams }));

@@ -4,7 +4,7 @@ import { buildConfirmedMatch, DELETED_TEAM } from "../../../tests/factories/matc
 import { buildOwnTeam } from "../../../tests/factories/teams";
 import { mockMatchLists } from "../../../tests/matchLists";
 import { renderScreen, selectOption } from "../../../tests/render";
-import { buildPage, mockRoute } from "../../../tests/server";
+import { mockOwnTeams } from "../../../tests/server";
 import { MatchHistoryList } from "./MatchHistoryList";
 
 it("explains an empty history", async () => {
@@ -47,7 +47,7 @@ it("shows one heading per month", async () => {
 
 it("says when the selected team has no result", async () => {
   const teams = [buildOwnTeam(), buildOwnTeam({ id: "team-2", name: "Futsal" })];
-  mockRoute("get", "/me/teams", buildPage(teams));
+  mockOwnTeams(...teams);
   mockMatchLists({ history: [buildConfirmedMatch()] });
   await renderScreen(MatchHistoryList);
   await screen.findByText("FC Vincennes");

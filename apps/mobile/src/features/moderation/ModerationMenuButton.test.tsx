@@ -1,9 +1,8 @@
-import type { OpenItem, PageOpenItem } from "@amical/api-client";
+import type { PageOpenItem } from "@amical/api-client";
 import { screen } from "@testing-library/react-native";
 
-import { buildSchedule } from "../../../tests/factories/challenges";
 import { buildOtherCoach, OTHER_COACH_ID } from "../../../tests/factories/coaches";
-import { MATCH_ID } from "../../../tests/factories/matches";
+import { buildOpenMatchItem } from "../../../tests/factories/moderation";
 import {
   pressButton,
   renderScreen,
@@ -13,14 +12,6 @@ import {
 import { buildPage, mockNetworkError, mockRoute } from "../../../tests/server";
 import { ModerationMenuButton } from "./ModerationMenuButton";
 import type { ReportSubject } from "./ReportSheet";
-
-const SCHEDULED_MATCH: OpenItem = {
-  ...buildSchedule(),
-  id: MATCH_ID,
-  kind: "match",
-  ownTeamName: "U13 A",
-  opponentClub: "FC Vincennes",
-};
 
 async function openMenu(subject: ReportSubject = { type: "coach", id: OTHER_COACH_ID }) {
   await renderScreen(() => (
@@ -40,7 +31,7 @@ async function reportSpam(subject?: ReportSubject) {
 }
 
 beforeEach(() => {
-  mockRoute<PageOpenItem>("get", "/coaches/:id/open-items", buildPage([SCHEDULED_MATCH]));
+  mockRoute<PageOpenItem>("get", "/coaches/:id/open-items", buildPage([buildOpenMatchItem()]));
 });
 
 it("reports the given subject", async () => {

@@ -39,7 +39,7 @@ async function renderWithPermission(
   return { push, getPathname };
 }
 
-async function pressAndSettle(name: string) {
+async function pressButtonAndWait(name: string) {
   await pressButton(name);
   await advanceTime(2 * SECOND_MS);
 }
@@ -55,18 +55,18 @@ describe("prompt", () => {
   it("requests permission once the coach accepts the explanation", async () => {
     const { push } = await renderWithPermission("undetermined");
 
-    await pressAndSettle("Post");
-    await pressAndSettle("Notify me");
+    await pressButtonAndWait("Post");
+    await pressButtonAndWait("Notify me");
 
     expect(push.requestPermission).toHaveBeenCalledTimes(1);
   });
 
   it("does not ask again after Not now", async () => {
     await renderWithPermission("undetermined");
-    await pressAndSettle("Post");
-    await pressAndSettle("Not now");
+    await pressButtonAndWait("Post");
+    await pressButtonAndWait("Not now");
 
-    await pressAndSettle("Post");
+    await pressButtonAndWait("Post");
 
     expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen();
   });
@@ -76,7 +76,7 @@ describe("prompt", () => {
     async (permission) => {
       await renderWithPermission(permission);
 
-      await pressAndSettle("Post");
+      await pressButtonAndWait("Post");
 
       expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen();
     },

@@ -17,6 +17,7 @@ import {
   API_URL,
   buildPage,
   mockNetworkError,
+  mockOwnTeams,
   mockRoute,
   mockRouteError,
   server,
@@ -58,7 +59,7 @@ async function selectFilters(...labels: string[]) {
 
 describe("results", () => {
   it("show the coach and the distance, nearest first", async () => {
-    mockRoute("get", "/me/teams", buildPage([buildOwnTeam()]));
+    mockOwnTeams(buildOwnTeam());
 
     await renderResults();
 
@@ -67,7 +68,7 @@ describe("results", () => {
   });
 
   it("are measured from the team that is selected in Match mode", async () => {
-    mockRoute("get", "/me/teams", buildPage([buildOwnTeam(), buildOwnTeam({ id: "second-team" })]));
+    mockOwnTeams(buildOwnTeam(), buildOwnTeam({ id: "second-team" }));
     const { store, getLastQueryString } = await renderResults();
 
     await act(async () => store.dispatch(feedFiltersChanged({ teamId: "second-team" })));

@@ -1,11 +1,10 @@
 import type { Lineup, LineupPlayer, MatchDetail } from "@amical/api-client";
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildConfirmedMatch, MATCH_ID } from "../../../tests/factories/matches";
-import { INES, NOAH } from "../../../tests/factories/statistics";
-import { buildOwnTeam, OWN_TEAM_ID } from "../../../tests/factories/teams";
-import { pressButton, renderScreen } from "../../../tests/render";
-import { buildPage, mockNetworkError, mockRoute, mockRouteError } from "../../../tests/server";
+import { buildOwnTeam, INES, NOAH, OWN_TEAM_ID } from "../../../tests/factories/teams";
+import { pressButton, renderScreen, toggleCheckbox } from "../../../tests/render";
+import { mockNetworkError, mockOwnTeams, mockRoute, mockRouteError } from "../../../tests/server";
 import { PlayingTimeScreen } from "./PlayingTimeScreen";
 
 const LINEUP_PATH = "/matches/:id/lineup";
@@ -20,16 +19,12 @@ function renderPlayingTime(players = PLAYERS) {
   return renderScreen(PlayingTimeScreen, { params: { id: MATCH_ID } });
 }
 
-async function togglePlayer(name: RegExp) {
-  await userEvent.press(await screen.findByRole("checkbox", { name }));
-}
-
 it("saves only the ticked players", async () => {
   const requests = mockRoute<Lineup>("put", LINEUP_PATH, { players: PLAYERS });
   await renderPlayingTime();
 
-  await togglePlayer(/Inès/);
-  await togglePlayer(/Noah/);
+  await toggleCheckbox(/Inès/);
+  await toggleCheckbox(/Noah/);
   await pressButton("Save");
 
   await waitFor(() => expect(requests[0]?.body).toEqual({ playerIds: [NOAH.id] }));
@@ -47,7 +42,7 @@ it("keeps the ticks after a network error", async () => {
   mockNetworkError("put", LINEUP_PATH);
   await renderPlayingTime();
 
-  await togglePlayer(/Noah/);
+  await toggleCheckbox(/Noah/);
   await pressButton("Save");
 
   await screen.findByRole("button", { name: "Retry" });
@@ -57,7 +52,7 @@ it("keeps the ticks after a network error", async () => {
 it("omits a ticked player who has left the squad from the next attempt", async () => {
   const requests = mockRouteError("put", LINEUP_PATH, 422, { code: "unknown_player" });
   await renderPlayingTime();
-  await togglePlayer(/Noah/);
+  await toggleCheckbox(/Noah/);
   mockRoute<Lineup>("get", LINEUP_PATH, { players: [{ ...NOAH, played: false }] });
   await pressButton("Save");
   await waitFor(() => expect(screen.queryByText("Inès")).not.toBeOnTheScreen());
@@ -68,7 +63,7 @@ it("omits a ticked player who has left the squad from the next attempt", async (
 });
 
 it("leads to the team form when the team has no players", async () => {
-  mockRoute("get", "/me/teams", buildPage([buildOwnTeam()]));
+  mockOwnTeams(buildOwnTeam());
   const { getPathname } = await renderPlayingTime([]);
 
   await pressButton("Add players");

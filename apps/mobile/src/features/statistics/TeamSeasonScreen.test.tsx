@@ -1,10 +1,10 @@
-import type { PageOwnTeam, TeamSeason } from "@amical/api-client";
+import type { TeamSeason } from "@amical/api-client";
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildTeamSeason } from "../../../tests/factories/statistics";
 import { buildOwnTeam, OWN_TEAM_ID } from "../../../tests/factories/teams";
 import { pressButton, renderScreen } from "../../../tests/render";
-import { buildPage, mockNetworkError, mockRoute } from "../../../tests/server";
+import { mockNetworkError, mockOwnTeams, mockRoute } from "../../../tests/server";
 import { TeamSeasonScreen } from "./TeamSeasonScreen";
 
 function mockSeason(fields?: Partial<TeamSeason>) {
@@ -12,7 +12,7 @@ function mockSeason(fields?: Partial<TeamSeason>) {
 }
 
 function renderTeam() {
-  mockRoute<PageOwnTeam>("get", "/me/teams", buildPage([buildOwnTeam()]));
+  mockOwnTeams(buildOwnTeam());
   return renderScreen(TeamSeasonScreen, { params: { id: OWN_TEAM_ID } });
 }
 

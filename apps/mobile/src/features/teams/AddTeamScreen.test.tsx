@@ -1,4 +1,4 @@
-import type { OwnTeam, PageOwnTeam, PagePlace } from "@amical/api-client";
+import type { OwnTeam, PagePlace } from "@amical/api-client";
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildPlace } from "../../../tests/factories/places";
@@ -10,11 +10,11 @@ import {
   renderScreen,
   selectOption,
 } from "../../../tests/render";
-import { buildPage, mockRoute, mockRouteError } from "../../../tests/server";
+import { buildPage, mockOwnTeams, mockRoute, mockRouteError } from "../../../tests/server";
 import { AddTeamScreen } from "./AddTeamScreen";
 
 async function submitSecondTeam(params?: Record<string, string>) {
-  mockRoute<PageOwnTeam>("get", "/me/teams", buildPage([buildOwnTeam()]));
+  mockOwnTeams(buildOwnTeam());
   const view = await renderScreen(AddTeamScreen, { params });
   await fillField("Team name", "U15 B");
   await pressButton(/Category/);

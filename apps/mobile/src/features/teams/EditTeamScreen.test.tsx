@@ -1,22 +1,14 @@
-import type { OpenItem, OwnTeam, PageOpenItem, PageOwnTeam } from "@amical/api-client";
+import type { OpenItem, OwnTeam, PageOpenItem } from "@amical/api-client";
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { buildMatch } from "../../../tests/factories/matches";
-import { INES, NOAH } from "../../../tests/factories/statistics";
-import { buildOwnTeam, OWN_TEAM_ID } from "../../../tests/factories/teams";
+import { buildOpenMatchItem } from "../../../tests/factories/moderation";
+import { buildOwnTeam, INES, NOAH, OWN_TEAM_ID } from "../../../tests/factories/teams";
 import { advanceTime, fillField, pressButton, renderScreen } from "../../../tests/render";
-import { buildPage, mockNetworkError, mockRoute } from "../../../tests/server";
+import { buildPage, mockNetworkError, mockOwnTeams, mockRoute } from "../../../tests/server";
 import { EditTeamScreen } from "./EditTeamScreen";
 
-const SCHEDULED_MATCH: OpenItem = {
-  ...buildMatch(),
-  kind: "match",
-  ownTeamName: "U13 A",
-  opponentClub: "FC Vincennes",
-};
-
 function renderEditTeam(openItems: OpenItem[] = []) {
-  mockRoute<PageOwnTeam>("get", "/me/teams", buildPage([buildOwnTeam({ players: [INES, NOAH] })]));
+  mockOwnTeams(buildOwnTeam({ players: [INES, NOAH] }));
   mockRoute<PageOpenItem>("get", "/teams/:id/open-items", buildPage(openItems));
   return renderScreen(EditTeamScreen, { params: { id: OWN_TEAM_ID } });
 }
@@ -65,7 +57,7 @@ it("clears a duplicate number error when the other row changes", async () => {
 });
 
 it("replaces the sport options with a reason while the team has open items", async () => {
-  await renderEditTeam([SCHEDULED_MATCH]);
+  await renderEditTeam([buildOpenMatchItem()]);
 
   await screen.findByText(/The sport cannot change/);
 
@@ -73,7 +65,7 @@ it("replaces the sport options with a reason while the team has open items", asy
 });
 
 it("lists what archiving cancels", async () => {
-  await renderEditTeam([SCHEDULED_MATCH]);
+  await renderEditTeam([buildOpenMatchItem()]);
 
   await pressButton("Archive team");
 
@@ -85,7 +77,7 @@ it("returns to the profile after archiving an edited team", async () => {
   const { getPathname } = await renderEditTeam();
   await fillField("Division", "D1");
   await pressButton("Archive team");
-  mockRoute<PageOwnTeam>("get", "/me/teams", buildPage([]));
+  mockOwnTeams();
 
   await pressButton("Archive");
   await advanceTime(1000);

@@ -1,9 +1,8 @@
-import type { PageOwnTeam } from "@amical/api-client";
 import { screen } from "@testing-library/react-native";
 
 import { buildOwnTeam, OWN_TEAM_ID } from "../../../tests/factories/teams";
 import { pressButton, renderScreen, setNetworkConnected } from "../../../tests/render";
-import { buildPage, mockRoute } from "../../../tests/server";
+import { mockOwnTeams } from "../../../tests/server";
 import { OwnTeamList } from "./OwnTeamList";
 
 it("leads a coach without a team to Add team", async () => {
@@ -15,7 +14,7 @@ it("leads a coach without a team to Add team", async () => {
 });
 
 it("opens a team from its card", async () => {
-  mockRoute<PageOwnTeam>("get", "/me/teams", buildPage([buildOwnTeam()]));
+  mockOwnTeams(buildOwnTeam());
   const { getPathname } = await renderScreen(OwnTeamList);
 
   await pressButton(/ES Montreuil/);

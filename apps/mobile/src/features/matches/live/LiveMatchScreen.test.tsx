@@ -2,9 +2,9 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
 import { useKeepAwake } from "expo-keep-awake";
 
-import { buildLiveMatch, OWN_PLAYER } from "../../../../tests/factories/liveMatches";
+import { buildLiveMatch } from "../../../../tests/factories/liveMatches";
 import { buildGoal, MATCH_ID } from "../../../../tests/factories/matches";
-import { OTHER_TEAM_ID, OWN_TEAM_ID } from "../../../../tests/factories/teams";
+import { NOAH, OTHER_TEAM_ID, OWN_TEAM_ID } from "../../../../tests/factories/teams";
 import { addHomeGoal, pressSheetButton, renderLiveMatch } from "../../../../tests/liveMatch";
 import { advanceTime, pressButton, setNetworkConnected } from "../../../../tests/render";
 import {
@@ -79,7 +79,7 @@ describe("clock", () => {
 
 describe("goals", () => {
   it.each([
-    ["ES Montreuil", "#9 · Noah", { teamId: OWN_TEAM_ID, playerId: OWN_PLAYER.id }],
+    ["ES Montreuil", "#9 · Noah", { teamId: OWN_TEAM_ID, playerId: NOAH.id }],
     ["ES Montreuil", "Own goal", { teamId: OWN_TEAM_ID, ownGoal: true }],
     ["FC Vincennes", "Unknown scorer", { teamId: OTHER_TEAM_ID }],
   ])("sends a goal for %s as %s", async (club, scorer, expectedFields) => {
