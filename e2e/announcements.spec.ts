@@ -159,3 +159,13 @@ test("a shared link opens the announcement after sign-in", async ({ api, openPho
   await pressButton(page, "Back");
   await expect(page.getByRole("heading", { name: "Announcements" })).toBeVisible();
 });
+
+test("an open Match mode shows a new announcement without a pull", async ({ api, openPhone }) => {
+  const { homeCoach, homeTeam, awayCoach } = await createOpponents(api);
+  const page = await openPhone({ coach: awayCoach });
+  await page.waitForLoadState("networkidle");
+
+  await postAnnouncement(homeCoach, homeTeam);
+
+  await expect(getCard(page, homeTeam.club)).toBeVisible();
+});

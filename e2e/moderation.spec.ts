@@ -1,4 +1,5 @@
 import { getButton, getField, getText, pressButton, selectOption } from "./support/actions";
+import { postAnnouncement } from "./support/announcements";
 import { createUniqueName, waitForMail } from "./support/api";
 import { expect, test } from "./support/fixtures";
 import { createOpponents, sendChallenge } from "./support/matches";
@@ -44,4 +45,18 @@ test("a report is mailed to the operator", async ({ api, openPhone }) => {
 
   const mail = await waitForMail(api, "operator@example.org", "coach, fake_profile");
   expect(mail.text).toContain(note);
+});
+
+test("a block from an announcement removes it from Match mode", async ({ api, openPhone }) => {
+  const { homeCoach, homeTeam, awayCoach } = await createOpponents(api);
+  await postAnnouncement(homeCoach, homeTeam);
+  const page = await openPhone({ coach: awayCoach });
+
+  await pressButton(page, new RegExp(homeTeam.club));
+  await pressButton(page, "More actions");
+  await pressButton(page, "Block Hugo");
+  await pressButton(page, "Block");
+
+  await expect(page.getByRole("heading", { name: "Announcements" })).toBeVisible();
+  await expect(getText(page, homeTeam.club)).toBeHidden();
 });

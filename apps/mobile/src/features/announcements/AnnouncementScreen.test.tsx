@@ -114,6 +114,22 @@ describe("another coach's announcement", () => {
     expect(screen.getByRole("button", { name: "I'm interested" })).toBeDisabled();
   });
 
+  it("reports the announcement", async () => {
+    const requests = mockRoute("post", "/abuse-reports");
+    await renderAnnouncement(buildAnnouncement());
+
+    await pressButton("More actions");
+    await pressButton("Report this announcement");
+    await selectOption("Spam");
+    await pressButton("Send the report");
+
+    await screen.findByText("Report sent");
+    expect(requests[0]?.body).toMatchObject({
+      subjectType: "announcement",
+      subjectId: ANNOUNCEMENT_ID,
+    });
+  });
+
   it("opens the poster's profile", async () => {
     const { getPathname } = await renderAnnouncement(buildAnnouncement());
 

@@ -1,3 +1,4 @@
+import { api } from "@amical/api-client";
 import { CountBadge, Icon, Text, Touchable, XStack } from "@amical/ui";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { LucideIcon } from "lucide-react-native";
@@ -5,22 +6,37 @@ import CircleUser from "lucide-react-native/icons/circle-user";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Search from "lucide-react-native/icons/search";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useAppDispatch } from "../../store/hooks";
 import { LiveMatchBar } from "../matches/live/LiveMatchBar";
 import { useUnreadMessageCount } from "../messages/useUnreadMessageCount";
+import { PROFILE_TAGS } from "./useProfileSectionQueries";
 
 const TABS = [
-  { routeName: "index", icon: Megaphone, labelKey: "profile.tabs.matchMode" },
-  { routeName: "coach-mode", icon: Search, labelKey: "profile.tabs.coachMode" },
-  { routeName: "messages", icon: MessageCircle, labelKey: "profile.tabs.messages" },
-  { routeName: "profile", icon: CircleUser, labelKey: "profile.tabs.profile" },
+  { routeName: "index", icon: Megaphone, labelKey: "profile.tabs.matchMode", tags: ["feed"] },
+  { routeName: "coach-mode", icon: Search, labelKey: "profile.tabs.coachMode", tags: ["search"] },
+  {
+    routeName: "messages",
+    icon: MessageCircle,
+    labelKey: "profile.tabs.messages",
+    tags: ["messages"],
+  },
+  { routeName: "profile", icon: CircleUser, labelKey: "profile.tabs.profile", tags: PROFILE_TAGS },
 ] as const;
 
 export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const unreadMessageCount = useUnreadMessageCount();
+  const selectedTab = TABS.find(({ routeName }) => routeName === state.routes[state.index]?.name);
+
+  // A tab's screen stays mounted, so returning to it would not revalidate its lists.
+  useEffect(() => {
+    if (selectedTab) dispatch(api.util.invalidateTags([...selectedTab.tags]));
+  }, [dispatch, selectedTab]);
+
   return (
     <>
       <LiveMatchBar />
@@ -37,7 +53,7 @@ export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps): Re
             icon={icon}
             label={t(labelKey)}
             unreadCount={routeName === "messages" ? unreadMessageCount : 0}
-            isSelected={state.routes[state.index]?.name === routeName}
+            isSelected={routeName === selectedTab?.routeName}
             onPress={() => navigation.navigate(routeName)}
           />
         ))}

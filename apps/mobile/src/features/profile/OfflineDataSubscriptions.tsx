@@ -1,27 +1,21 @@
 import {
-  useChallengePagesInfiniteQuery,
   useConversationPagesInfiniteQuery,
   useGetMatchQuery,
   useListLeastUsedPlayersQuery,
   useMatchPagesInfiniteQuery,
-  useOwnAnnouncementPagesInfiniteQuery,
-  useOwnInterestPagesInfiniteQuery,
 } from "@amical/api-client";
 import type { ReactNode } from "react";
 
 import { getLoadedItems } from "../../components/query";
 import { groupUpcomingMatches } from "../matches/upcoming/groupUpcomingMatches";
+import { useProfileSectionQueries } from "./useProfileSectionQueries";
 
 const SUBSCRIBED_MATCH_COUNT = 3;
 
 /** Keeps in the cache what a coach needs at a ground with no signal, before its screen is opened. */
 export function OfflineDataSubscriptions(): ReactNode {
   useConversationPagesInfiniteQuery();
-  useChallengePagesInfiniteQuery({});
-  useOwnAnnouncementPagesInfiniteQuery();
-  useOwnInterestPagesInfiniteQuery();
-  useMatchPagesInfiniteQuery({ view: "awaiting_confirmation" });
-  useMatchPagesInfiniteQuery({ view: "history" });
+  useProfileSectionQueries();
   const upcomingQuery = useMatchPagesInfiniteQuery({ view: "upcoming" });
 
   return groupUpcomingMatches(getLoadedItems(upcomingQuery))

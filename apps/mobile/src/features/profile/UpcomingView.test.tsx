@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 
+import { buildOwnAnnouncement } from "../../../tests/factories/announcements";
 import {
   buildConfirmedMatch,
   buildMatch,
@@ -99,4 +100,16 @@ it("recovers from a failed load with a pull", async () => {
 
   expect(await screen.findByText("Next match")).toBeOnTheScreen();
   expect(await screen.findByText("Latest results")).toBeOnTheScreen();
+});
+
+it("loads a section on Retry after a network error", async () => {
+  mockMatchLists({});
+  mockNetworkError("get", "/me/announcements");
+  await renderView();
+  await screen.findByRole("alert");
+  mockRoute("get", "/me/announcements", buildPage([buildOwnAnnouncement()]));
+
+  await pressButton("Retry");
+
+  expect(await screen.findByText("My announcements")).toBeOnTheScreen();
 });

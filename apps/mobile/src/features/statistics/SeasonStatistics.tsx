@@ -1,7 +1,6 @@
 import type { TeamSeason } from "@amical/api-client";
 import { RowGroup, YStack } from "@amical/ui";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { RecentFormRow } from "../matches/RecentForm";
 import { PlayingTimeBars } from "./PlayingTimeBars";
