@@ -80,7 +80,10 @@ type DeleteDuplicateButtonProps = { matchId: string; goal: DisplayedGoal };
 function DeleteDuplicateButton({ matchId, goal }: DeleteDuplicateButtonProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const deletion = useToastAction(() => dispatch(deleteGoal(matchId, goal.clientId)));
+  // The opponent can be deleting the other copy at the same time.
+  const deletion = useToastAction(() =>
+    dispatch(deleteGoal(matchId, goal.clientId, { onlyIfDuplicate: true })),
+  );
   return (
     <IconButton
       icon={Trash}

@@ -60,6 +60,15 @@ describe("a stored goal", () => {
     expect(await screen.findByText("No goals yet")).toBeOnTheScreen();
   });
 
+  it("is deleted as a duplicate only while the other copy exists", async () => {
+    const requests = mockDeletion();
+    await renderLiveMatch({ goals: [buildGoal({ id: GOAL_ID, possibleDuplicate: true })] });
+
+    await pressButton("Delete this duplicate");
+
+    await waitFor(() => expect(requests[0]?.url.search).toBe("?onlyIfDuplicate=true"));
+  });
+
   it("cannot be deleted offline", async () => {
     await renderLiveMatch({ goals: [buildGoal()] });
     await setNetworkConnected(false);

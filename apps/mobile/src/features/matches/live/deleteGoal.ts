@@ -4,7 +4,11 @@ import { goalRetracted, selectQueuedCommands } from "../../../store/offlineQueue
 import type { AppThunk } from "../../../store/types";
 
 /** Deletes the goal `clientId` from the queue or from the server, or rejects with an `ApiError`. */
-export function deleteGoal(matchId: string, clientId: string): AppThunk<Promise<void>> {
+export function deleteGoal(
+  matchId: string,
+  clientId: string,
+  { onlyIfDuplicate = false } = {},
+): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (selectQueuedCommands(getState()).some((command) => command.clientId === clientId)) {
       dispatch(goalRetracted(clientId));
@@ -14,6 +18,8 @@ export function deleteGoal(matchId: string, clientId: string): AppThunk<Promise<
     const id = match?.goals.find((goal) => goal.clientId === clientId)?.id;
     // The opponent can have deleted it first.
     if (id === undefined) return;
-    await dispatch(api.endpoints.deleteGoal.initiate({ id }, { track: false })).unwrap();
+    await dispatch(
+      api.endpoints.deleteGoal.initiate({ id, onlyIfDuplicate }, { track: false }),
+    ).unwrap();
   };
 }
