@@ -1,6 +1,7 @@
 import { Text } from "@amical/ui";
 import type { ReactNode } from "react";
 import { Trans } from "react-i18next";
+import { Text as NativeText } from "react-native";
 
 import { type LegalPage, useOpenLegalPage } from "./useOpenLegalPage";
 
@@ -17,14 +18,12 @@ export function LegalNotice(): ReactNode {
 
 function LegalLink({ page, children }: { page: LegalPage; children?: ReactNode }): ReactNode {
   const openLegalPage = useOpenLegalPage();
+  // Tamagui's Text has no native `onPress`, which a screen reader needs to activate the link.
   return (
-    <Text
-      role="link"
-      variant="caption"
-      textDecorationLine="underline"
-      onPress={() => openLegalPage(page)}
-    >
-      {children}
-    </Text>
+    <NativeText role="link" onPress={() => openLegalPage(page)}>
+      <Text variant="caption" textDecorationLine="underline">
+        {children}
+      </Text>
+    </NativeText>
   );
 }

@@ -1,5 +1,13 @@
 import { fieldLimits } from "@amical/api-client";
-import { fontFamilies, IconButton, Text, useColors, XStack, YStack } from "@amical/ui";
+import {
+  fontFamilies,
+  IconButton,
+  Text,
+  useColors,
+  useScreenReaderAlert,
+  XStack,
+  YStack,
+} from "@amical/ui";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -74,11 +82,13 @@ export function Composer({ recipientId, onSent }: ComposerProps): ReactNode {
 }
 
 function LengthCounter({ length, isTooLong }: { length: number; isTooLong: boolean }): ReactNode {
+  const errorMessage = getFieldErrorMessage({ code: "too_long", limit: MAX_LENGTH });
+  useScreenReaderAlert(isTooLong ? errorMessage : undefined);
   return (
     <XStack justifyContent="flex-end" gap="$2">
       {isTooLong && (
         <Text role="alert" variant="badge" color="$danger" flex={1}>
-          {getFieldErrorMessage({ code: "too_long", limit: MAX_LENGTH })}
+          {errorMessage}
         </Text>
       )}
       <Text variant="badge" color={isTooLong ? "$danger" : "$colorSecondary"}>

@@ -63,7 +63,11 @@ export function ConversationCard({ row, now }: { row: ConversationRow; now: numb
               {preview}
             </Text>
             {count > 0 && (
-              <YStack role="img" aria-label={t("messages.unreadCount", { count })}>
+              <YStack
+                collapsable={false}
+                role="img"
+                aria-label={t("messages.unreadCount", { count })}
+              >
                 <CountBadge count={count} />
               </YStack>
             )}

@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { pushPromptShown, selectIsPushPromptRequested } from "../../store/push";
 import { useRequestPushPermission } from "./useRequestPushPermission";
 
-/** iOS presents no modal while the caller's sheet is closing or its screen is in transition. */
+/** iOS presents no modal while the caller's screen is in transition. */
 const OPEN_DELAY_MS = 800;
 
 /** Explains why the app asks for push permission, before the system's dialog. */

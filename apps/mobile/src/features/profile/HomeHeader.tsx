@@ -37,7 +37,7 @@ export function HomeHeader({ modePath }: { modePath: ModePath }): ReactNode {
       </YStack>
       <NotificationBell />
       <Touchable onPress={() => router.navigate("/profile")} style={{ padding: 4 }}>
-        <YStack role="img" aria-label={t("profile.open")}>
+        <YStack collapsable={false} role="img" aria-label={t("profile.open")}>
           {coach ? (
             <Avatar person={coach} size={AVATAR_SIZE} />
           ) : (

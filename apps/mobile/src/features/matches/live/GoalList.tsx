@@ -68,7 +68,7 @@ function GoalSummary({ goal, team, score }: GoalSummaryProps): ReactNode {
       <Text variant="captionStrong" color="$colorSecondary" textAlign={textAlign} minWidth={28}>
         {formatMinute(goal.minute)}
       </Text>
-      <YStack role="img" aria-label={team}>
+      <YStack collapsable={false} role="img" aria-label={team}>
         <Ball size={20} color={goal.ownGoal ? "danger" : "color"} />
       </YStack>
       <YStack flex={1}>

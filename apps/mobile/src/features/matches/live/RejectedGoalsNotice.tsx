@@ -1,5 +1,14 @@
 import { type AddGoalCommand, useGetMatchQuery } from "@amical/api-client";
-import { Button, Card, Icon, IconButton, Text, XStack, YStack } from "@amical/ui";
+import {
+  Button,
+  Card,
+  Icon,
+  IconButton,
+  Text,
+  useScreenReaderAlert,
+  XStack,
+  YStack,
+} from "@amical/ui";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { router } from "expo-router";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
@@ -48,6 +57,10 @@ function Notice({ matchId, commands, error, isRetraction }: NoticeProps): ReactN
   const insets = useSafeAreaInsets();
   const { currentData: match } = useGetMatchQuery({ id: matchId });
   const canReviewResult = error.code === "match_ended" && match?.state !== "confirmed";
+  const title = isRetraction
+    ? t("live.rejection.notDeleted")
+    : t("live.rejection.title", { count: commands.length });
+  useScreenReaderAlert(title);
 
   useEffect(() => {
     void notificationAsync(NotificationFeedbackType.Error);
@@ -75,9 +88,7 @@ function Notice({ matchId, commands, error, isRetraction }: NoticeProps): ReactN
         <Icon icon={CircleAlert} color="danger" />
         <YStack accessible role="alert" flex={1} gap="$1">
           <Text variant="cardTitle" color="$danger">
-            {isRetraction
-              ? t("live.rejection.notDeleted")
-              : t("live.rejection.title", { count: commands.length })}
+            {title}
           </Text>
           {match &&
             commands.map((command) => (
