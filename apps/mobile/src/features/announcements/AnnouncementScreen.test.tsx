@@ -234,7 +234,7 @@ describe("a closed announcement", () => {
       buildAnnouncement({ status: "matched", matchId: MATCH_ID }),
     );
 
-    await pressButton("View the match");
+    await pressButton("View match");
 
     expect(getPathname()).toBe(`/matches/${MATCH_ID}`);
   });

@@ -54,7 +54,7 @@ it.each(["declined", "cancelled", "expired"] as const)(
 it("leads to the match once accepted", async () => {
   const { getPathname } = await renderChallenge({ status: "accepted", matchId: MATCH_ID });
 
-  await pressButton("See the match");
+  await pressButton("View match");
 
   expect(getPathname()).toBe(`/matches/${MATCH_ID}`);
 });
