@@ -151,3 +151,7 @@ def test_shared_page_shows_no_coach_data(api):
 
 def test_shared_page_of_unknown_announcement_says_that_it_is_unavailable(api):
     assert "no longer available" in api.get(f"/a/{uuid4()}", params={"language": "en"}).text
+
+
+def test_truncated_shared_link_opens_match_mode(api):
+    assert 'href="amical://"' in api.get("/a/0b7e1c52-91").text
