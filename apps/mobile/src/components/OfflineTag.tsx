@@ -3,14 +3,12 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { hasErrorCode } from "../lib/apiError";
+import { isTransientError } from "../lib/apiError";
 import { formatAge, MINUTE_MS } from "../lib/dates";
 import { joinDetails } from "../lib/text";
 import { useNow } from "../lib/useNow";
 import { useIsOffline } from "../store/hooks";
 import type { Query } from "./query";
-
-const UNREACHABLE_ERROR_CODES = ["network", "service_unavailable", "internal_error"] as const;
 
 type OfflineTagProps = {
   /** Adds the age of its data, and shows the tag too when the server did not answer it. */
@@ -24,9 +22,7 @@ export function OfflineTag({ query, children }: OfflineTagProps): ReactNode {
   const isOffline = useIsOffline();
   const now = useNow(MINUTE_MS);
   const fulfilledAt = query?.fulfilledTimeStamp;
-  const isStale =
-    fulfilledAt !== undefined &&
-    UNREACHABLE_ERROR_CODES.some((code) => hasErrorCode(query?.error, code));
+  const isStale = fulfilledAt !== undefined && isTransientError(query?.error);
   if (!isOffline && !isStale) return children;
   const ageMs = now - (fulfilledAt ?? now);
   return (

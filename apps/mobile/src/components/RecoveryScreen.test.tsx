@@ -15,7 +15,7 @@ async function renderFailingApp() {
   const store = await loadTestStore();
   renderRouter(
     {
-      _layout: rootLayout,
+      _layout: { ...rootLayout, default: () => <rootLayout.default /> },
       "(auth)/_layout": () => renderRoute(),
       "(auth)/index": () => null,
       "(app)/_layout": () => null,

@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { RejectedGoalsNotice } from "../../features/matches/live/RejectedGoalsNotice";
 import { useRejectedMessageToast } from "../../features/messages/useRejectedMessageToast";
 import { PushManager } from "../../features/notifications/PushManager";
+import { OfflineDataSubscriptions } from "../../features/profile/OfflineDataSubscriptions";
 import { useLanguageSync } from "../../features/profile/useLanguageSync";
 
 // A screen that a link opens has the tabs below it.
@@ -20,6 +21,7 @@ export default function SignedInLayout(): ReactNode {
       <Stack screenOptions={{ headerShown: false }} />
       <RejectedGoalsNotice />
       <PushManager />
+      <OfflineDataSubscriptions />
     </>
   );
 }

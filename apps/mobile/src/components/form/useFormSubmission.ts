@@ -6,13 +6,12 @@ import { type Action, useAction } from "../useAction";
 /**
  * Validates `form` and passes its values to `onSubmit`.
  *
- * A server error on a request field is shown at the form field that `findFormField` returns, by
- * default the one of the same name. Any other error becomes the `error` of the action.
+ * A server error on a request field is shown at the form field of the same name. Any other error
+ * becomes the `error` of the action.
  */
 export function useFormSubmission<Values extends FieldValues, ValidValues>(
   form: UseFormReturn<Values, unknown, ValidValues>,
   onSubmit: (values: ValidValues) => Promise<void>,
-  findFormField: (requestField: string) => string = (requestField) => requestField,
 ): Action {
   function isFormField(name: string): name is FieldPath<Values> {
     const [rootName = ""] = name.split(".");
@@ -26,7 +25,7 @@ export function useFormSubmission<Values extends FieldValues, ValidValues>(
       } catch (error) {
         if (!isApiError(error) || error.fieldErrors.length === 0) throw error;
         for (const fieldError of error.fieldErrors) {
-          const name = findFormField(fieldError.field);
+          const name = fieldError.field;
           if (!isFormField(name)) throw error;
           form.setError(name, { message: getFieldErrorMessage(fieldError) }, { shouldFocus: true });
         }
