@@ -8,12 +8,13 @@ from amical.announcements.acceptance import create_accepted_match, mark_announce
 from amical.announcements.cancellation import close_interest
 from amical.announcements.errors import InterestClosedError
 from amical.announcements.models import Announcement, Interest, InterestStatus
-from amical.announcements.notifications import notify_team_action
+from amical.announcements.notifications import OFFERS_PER_COACH, notify_team_action
 from amical.announcements.service import check_announcement_open
 from amical.announcements.venues import get_match_venue
 from amical.coaches.service import lock_coaches
 from amical.coaches.visibility import get_visible_coach
 from amical.core.errors import ForbiddenError, NotFoundError
+from amical.core.rate_limits import consume_rate_limit
 from amical.events.service import EventType, publish_event
 from amical.matches.models import Match, SourceType
 from amical.matches.pairing import check_pairing
@@ -39,6 +40,7 @@ async def create_interest(
         _check_interest_pending(interest, now)
         return interest
 
+    await consume_rate_limit(session, OFFERS_PER_COACH, str(coach_id), now)
     interest.status = InterestStatus.PENDING
     interest.created_at = now
     session.add(interest)

@@ -1,12 +1,16 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Protocol
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from amical.core.rate_limits import RateLimit
 from amical.notifications.models import NotificationKind
 from amical.notifications.service import create_notification
 from amical.teams.models import Team
+
+# Each interest and each challenge is mailed to its recipient.
+OFFERS_PER_COACH = RateLimit("offers_per_coach", 100, timedelta(hours=1))
 
 
 class ScheduledSubject(Protocol):

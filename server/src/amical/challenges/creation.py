@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from amical.announcements.notifications import notify_team_action
+from amical.announcements.notifications import OFFERS_PER_COACH, notify_team_action
 from amical.challenges.errors import DuplicateChallengeError
 from amical.challenges.models import IS_PENDING_CHALLENGE, Challenge
 from amical.challenges.rescheduling import lock_replaced_match
@@ -15,6 +15,7 @@ from amical.challenges.schemas import (
     ChallengeVenue,
 )
 from amical.coaches.service import lock_coaches
+from amical.core.rate_limits import consume_rate_limit
 from amical.events.service import EventType, publish_event
 from amical.matches.models import Side
 from amical.matches.pairing import build_warnings_column, check_pairing
@@ -63,6 +64,7 @@ async def create_challenge(
     schedule = resolve_schedule(body, now)
     await _check_no_duplicate(session, body, schedule.kickoff, now)
     replaced_match = await lock_replaced_match(session, body.replaced_match_id, from_team, to_team)
+    await consume_rate_limit(session, OFFERS_PER_COACH, str(coach_id), now)
     challenge = Challenge(
         from_team=from_team,
         to_team=to_team,
