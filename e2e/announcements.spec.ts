@@ -108,7 +108,7 @@ test("For my team narrows the feed, also after a restart", async ({ api, openPho
   );
   await page.reload();
 
-  await expect(getCard(page, distantTeam.club)).toContainText(/3\d km.*Same level/);
+  await expect(getCard(page, distantTeam.club)).toContainText(/3\d\u00a0km.*Same level/);
   await expect(getCard(page, olderTeam.club)).toBeHidden();
 });
 

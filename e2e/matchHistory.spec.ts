@@ -24,10 +24,7 @@ test("the history is filtered by team", async ({ api, openPhone }) => {
   await expect(getText(page, "3 – 1")).toBeHidden();
 });
 
-test("a confirmed result becomes the last meeting and the opponent's recent form", async ({
-  api,
-  openPhone,
-}) => {
+test("a confirmed result becomes the last meeting", async ({ api, openPhone }) => {
   const opponents = await createOpponents(api);
   await createConfirmedMatch(api, opponents, { homeScore: 3, awayScore: 1 });
   const match = await scheduleMatch(opponents, getParisSlot({ days: 7 }));
@@ -36,7 +33,17 @@ test("a confirmed result becomes the last meeting and the opponent's recent form
 
   await expect(getText(page, "Last meeting")).toBeVisible();
   await expect(getButton(page, /3\s–\s1 Won/)).toBeVisible();
-  await pressButton(page, /Alice Moreau/);
+});
+
+test("a confirmed result shows in the opponent's recent form", async ({ api, openPhone }) => {
+  const opponents = await createOpponents(api);
+  await createConfirmedMatch(api, opponents, { homeScore: 3, awayScore: 1 });
+
+  const page = await openPhone({
+    coach: opponents.homeCoach,
+    path: `/coaches/${opponents.awayCoach.id}`,
+  });
+
   await expect(page.getByRole("img", { name: "Lost" })).toBeVisible();
 });
 

@@ -40,6 +40,14 @@ describe("Start", () => {
     expect(screen.getByText(/^Available/)).toBeOnTheScreen();
   });
 
+  it("sends match.start", async () => {
+    await renderMatchScreen(buildMatch(buildKickoff(10)));
+
+    await pressButton("Start the match");
+
+    expect(FakeWebSocket.sentCommands).toMatchObject([{ type: "match.start", matchId: MATCH_ID }]);
+  });
+
   it("opens the live screen once the server has accepted it", async () => {
     const match = buildMatch(buildKickoff(10));
     const { getPathname } = await renderMatchScreen(match);
@@ -47,7 +55,6 @@ describe("Start", () => {
     await pressButton("Start the match");
     await acceptLastCommand({ match: { ...match, state: "live", version: 2 } });
 
-    expect(FakeWebSocket.sentCommands).toMatchObject([{ type: "match.start", matchId: MATCH_ID }]);
     await waitFor(() => expect(getPathname()).toBe(`/matches/${MATCH_ID}/live`));
   });
 

@@ -40,14 +40,22 @@ function mockReport(fields: Partial<MatchDetail> = {}) {
   return mockRoute<MatchDetail>("put", REPORT_PATH, buildEndedMatch({ version: 2, ...fields }));
 }
 
-it("submits the live score and then waits for the opponent", async () => {
-  const requests = mockReport({ ownReport: buildScoreReport(2, 1) });
+it("submits the live score", async () => {
+  const requests = mockReport();
+  await renderResult();
+
+  await pressButton("Submit 2 – 1");
+
+  await waitFor(() => expect(requests[0]?.body).toEqual({ homeScore: 2, awayScore: 1 }));
+});
+
+it("waits for the opponent after the first report", async () => {
+  mockReport({ ownReport: buildScoreReport(2, 1) });
   await renderResult();
 
   await pressButton("Submit 2 – 1");
 
   expect(await screen.findByText("Waiting for confirmation")).toBeOnTheScreen();
-  expect(requests[0]?.body).toEqual({ homeScore: 2, awayScore: 1 });
 });
 
 it("takes the score of a match that nobody started", async () => {
