@@ -1,8 +1,8 @@
 import { SEED_PASSWORD } from "../dev/testLogins";
-import { getButton, getText, openTab } from "./support/actions";
+import { getButton, getText, openTab, pressButton } from "./support/actions";
 import { signIn } from "./support/api";
 import { expect, test } from "./support/fixtures";
-import { createOpponents } from "./support/matches";
+import { createOpponents, scheduleMatch } from "./support/matches";
 import { listMessageTexts, sendMessage, waitForPersistedText } from "./support/messages";
 
 test("a message written offline arrives exactly once after a restart and a reconnection", async ({
@@ -48,4 +48,20 @@ test("a cold start in airplane mode shows the cached lists and disables posting"
   await expect(getText(page, "Posting needs a connection")).toBeVisible();
   await openTab(page, "Messages");
   await expect(getButton(page, /^Sophie Martin/)).toBeVisible();
+});
+
+test("the next match opens offline although it was never opened before", async ({
+  api,
+  openPhone,
+}) => {
+  const opponents = await createOpponents(api);
+  await scheduleMatch(opponents);
+  const page = await openPhone({ coach: opponents.homeCoach });
+  await waitForPersistedText(page, "getMatch");
+  await page.context().setOffline(true);
+
+  await page.goto("/profile");
+  await pressButton(page, new RegExp(opponents.awayTeam.club));
+
+  await expect(getButton(page, "Directions")).toBeVisible();
 });
