@@ -72,9 +72,6 @@ export function DeleteAccountScreen(): ReactNode {
             />
           ))}
         </RowGroup>
-        <RowGroup>
-          <ExportDataRow />
-        </RowGroup>
         <PasswordField
           control={form.control}
           name="password"
@@ -82,6 +79,9 @@ export function DeleteAccountScreen(): ReactNode {
           returnKeyType="done"
           onSubmitEditing={() => askForConfirmation()}
         />
+        <RowGroup>
+          <ExportDataRow />
+        </RowGroup>
       </ScreenScroll>
       <ConfirmSheet
         sheet={sheet}

@@ -36,7 +36,7 @@ export function MatchModeScreen(): ReactNode {
 
   return (
     <YStack flex={1} backgroundColor="$background">
-      <YStack paddingHorizontal="$4">
+      <YStack paddingHorizontal="$4" paddingTop="$2">
         <ScreenTitle
           title={t("announcements.feed.title")}
           trailing={

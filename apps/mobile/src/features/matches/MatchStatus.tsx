@@ -12,7 +12,7 @@ import { ScoreFigure } from "./Scoreboard";
 
 const STATE_TONES = {
   ended: "onDark",
-  disputed: "warning",
+  disputed: "danger",
   confirmed: "onDark",
   cancelled: "danger",
 } satisfies Record<string, Tone>;

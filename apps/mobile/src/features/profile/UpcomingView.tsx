@@ -34,8 +34,7 @@ export function UpcomingView({ onShowHistory }: { onShowHistory: () => void }): 
         <ErrorBanner error={failedQuery?.error} onRetry={refetchSections} />
       )}
       <ChallengeSection direction="received" />
-      <UnconfirmedResultSection />
-      <UpcomingMatchSections query={matchesQuery} />
+      <UpcomingMatchSections query={matchesQuery} afterNextMatch={<UnconfirmedResultSection />} />
       <ChallengeSection direction="sent" />
       <OwnAnnouncementSections />
       {hasNoMatch && <NoUpcomingMatchState />}

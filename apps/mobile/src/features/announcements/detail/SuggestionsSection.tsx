@@ -56,8 +56,8 @@ function SuggestionCard({ suggestion, onChallenge }: SuggestionCardProps): React
   return (
     <Card>
       <OpponentHeading opponent={suggestion} />
-      <XStack alignItems="flex-end" gap="$3">
-        <BadgeRow flex={1} alignSelf="center">
+      <XStack flexWrap="wrap" alignItems="flex-end" justifyContent="flex-end" gap="$3">
+        <BadgeRow flexGrow={1} flexBasis={200} alignSelf="center">
           {suggestion.reasons.map((reason) => (
             <Badge
               key={reason}

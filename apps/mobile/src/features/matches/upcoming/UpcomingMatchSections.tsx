@@ -10,7 +10,12 @@ import { MatchCard } from "../MatchCard";
 import { MatchSection } from "../MatchSection";
 import { groupUpcomingMatches } from "./groupUpcomingMatches";
 
-export function UpcomingMatchSections({ query }: { query: PagedQuery<MatchSummary> }): ReactNode {
+type UpcomingMatchSectionsProps = { query: PagedQuery<MatchSummary>; afterNextMatch: ReactNode };
+
+export function UpcomingMatchSections({
+  query,
+  afterNextMatch,
+}: UpcomingMatchSectionsProps): ReactNode {
   const { t } = useTranslation();
   const { inProgress, needingScore, scheduled, cancelled } = groupUpcomingMatches(
     getLoadedItems(query),
@@ -22,6 +27,7 @@ export function UpcomingMatchSections({ query }: { query: PagedQuery<MatchSummar
           <MatchCardSection title={t("matches.upcoming.inProgress")} matches={inProgress} />
           <MatchSection title={t("matches.upcoming.kickoffPassed")} matches={needingScore} />
           <MatchCardSection title={t("matches.upcoming.next")} matches={scheduled.slice(0, 1)} />
+          {afterNextMatch}
           <MatchSection title={t("matches.upcoming.later")} matches={scheduled.slice(1)} />
           <MatchSection title={t("matches.upcoming.cancelled")} matches={cancelled} />
           <ShowMoreButton query={query} />
