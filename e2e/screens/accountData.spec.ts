@@ -1,16 +1,15 @@
 import { getField, getText, pressButton, waitForSheetToClose } from "../support/actions";
-import { createCoach } from "../support/api";
 import { defineScene } from "./capture";
 
 defineScene(
   "export and deletion",
   async ({
-    api,
     strings: { account, auth, errors, common, profile },
     openPhone,
+    signInSeededCoach,
     captureScreen,
   }) => {
-    const page = await openPhone({ coach: await createCoach(api), path: "/settings" });
+    const page = await openPhone({ coach: await signInSeededCoach("karim"), path: "/settings" });
     await pressButton(page, account.export.title);
     await captureScreen(page, "export-data");
 

@@ -1,3 +1,7 @@
+import { randomInt } from "node:crypto";
+
+import type { Route } from "@playwright/test";
+
 import {
   getField,
   getText,
@@ -18,7 +22,7 @@ defineScene(
     await pressButton(page, auth.signUp.title);
     await getField(page, auth.firstName).fill("Zoé");
     await getField(page, auth.lastName).fill("Lemaître");
-    await getField(page, auth.email).fill(`zoe.${Date.now()}@example.org`);
+    await getField(page, auth.email).fill(`zoe.lemaitre${randomInt(10_000)}@example.org`);
     await getField(page, auth.password).fill("court");
     await pressButton(page, auth.signUp.submit);
     await captureScreen(page, "sign-up-errors");
@@ -28,8 +32,14 @@ defineScene(
     await captureScreen(page, "region-sheet");
     await selectOption(page, "Bretagne");
     await waitForSheetToClose(page);
-    await page.route("**/auth/register", (route) => route.abort(), { times: 1 });
+    const registrationRoute = new Promise<Route>((resolve) =>
+      page.route("**/auth/register", resolve, { times: 1 }),
+    );
     await pressButton(page, auth.signUp.submit);
+    await captureScreen(page, "sign-up-submitting");
+
+    await (await registrationRoute).abort();
+    await getText(page, errors.network).waitFor();
     await captureScreen(page, "sign-up-network-error");
 
     await pressButton(page, common.retry);
@@ -56,6 +66,11 @@ defineScene(
 
     await pressButton(page, profile.settings.title);
     await captureScreen(page, "settings");
+
+    await pressButton(page, new RegExp(profile.theme.title));
+    await captureScreen(page, "theme-sheet");
+    await selectOption(page, profile.theme.system);
+    await waitForSheetToClose(page);
 
     await pressButton(page, new RegExp(profile.details.title));
     await captureScreen(page, "edit-details");

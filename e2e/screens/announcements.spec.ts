@@ -9,8 +9,15 @@ import {
   waitForSheetToClose,
 } from "../support/actions";
 import { postAnnouncement, showInterest } from "../support/announcements";
-import { type Coach, createCoach, createTeam } from "../support/api";
-import { defineScene } from "./capture";
+import { type Coach } from "../support/api";
+import { defineScene, scrollToHeading } from "./capture";
+import {
+  AWAY_CLUB,
+  createSceneCoach,
+  createSceneTeam,
+  getMorningSlot,
+  LONG_CLUB,
+} from "./sceneData";
 
 const FEED_URL = /\/announcements\?/;
 
@@ -27,10 +34,10 @@ defineScene(
     await getText(page, "US Bondy").first().waitFor();
     await captureScreen(page, "feed");
 
-    await getText(page, "US Bondy").first().hover();
-    await page.mouse.wheel(0, 850);
-    await captureScreen(page, "feed-scrolled");
+    await getText(page, LONG_CLUB).evaluate((club) => club.scrollIntoView({ block: "center" }));
+    await captureScreen(page, "feed-long-name");
 
+    await page.reload();
     await pressButton(page, filters.forMyTeam);
     await captureScreen(page, "feed-team-sheet");
     await selectOption(page, /U13 A/);
@@ -89,7 +96,7 @@ defineScene(
     await getText(page, /93100/).waitFor();
     await captureScreen(page, "announcement-form-error");
 
-    const newCoachPage = await openPhone({ coach: await createCoach(api), path });
+    const newCoachPage = await openPhone({ coach: await createSceneCoach(api), path });
     await getText(newCoachPage, form.noTeamTitle).waitFor();
     await captureScreen(newCoachPage, "announcement-form-no-team");
   },
@@ -99,23 +106,25 @@ defineScene(
   "open announcements",
   async ({
     api,
-    strings: { announcements, common },
+    strings: { announcements, common, teams },
     openPhone,
     signInSeededCoach,
     captureScreen,
   }) => {
     const coach = await signInSeededCoach("karim");
     const page = await openPhone({ coach, path: await getAnnouncementPath(coach, "ES Montreuil") });
-    const challengeButton = getButton(page, new RegExp(announcements.suggestions.challenge)).last();
-    await challengeButton.waitFor();
+    await getText(page, announcements.suggestions.title).waitFor();
     await captureScreen(page, "announcement-own");
-    await challengeButton.scrollIntoViewIfNeeded();
-    await captureScreen(page, "announcement-suggestions");
 
     await pressButton(page, common.moreActions);
     await pressButton(page, announcements.withdrawal.action);
     await getText(page, announcements.withdrawal.title).waitFor();
     await captureScreen(page, "announcement-withdrawal");
+
+    await pressButton(page, common.cancel);
+    await waitForSheetToClose(page);
+    await scrollToHeading(page, announcements.suggestions.title);
+    await captureScreen(page, "announcement-suggestions");
 
     const clubsByState = { other: "FC Vincennes", "long-name": "Saint-Rémy", answered: "Créteil" };
     for (const [state, club] of Object.entries(clubsByState)) {
@@ -124,14 +133,14 @@ defineScene(
       await captureScreen(page, `announcement-${state}`);
     }
 
-    const newCoach = await createCoach(api);
+    const newCoach = await createSceneCoach(api);
     const path = await getAnnouncementPath(coach, "US Bondy");
     const newCoachPage = await openPhone({ coach: newCoach, path });
-    await getButton(newCoachPage, announcements.addTeam).waitFor();
+    await getButton(newCoachPage, teams.add.title).waitFor();
     await captureScreen(newCoachPage, "announcement-no-team");
 
-    await createTeam(newCoach, { name: "U12 A", category: "U12" });
-    await createTeam(newCoach, { name: "U12 B", category: "U12" });
+    await createSceneTeam(newCoach, { name: "U12 A", category: "U12" });
+    await createSceneTeam(newCoach, { name: "U12 B", category: "U12" });
     await newCoachPage.reload();
     await getButton(newCoachPage, announcements.interest.changeTeam).waitFor();
     await captureScreen(newCoachPage, "announcement-several-teams");
@@ -141,21 +150,15 @@ defineScene(
 defineScene(
   "closed announcements",
   async ({ api, strings: { announcements }, openPhone, captureScreen }) => {
-    const [poster, opponent] = await Promise.all([createCoach(api), createCoach(api)]);
-    const posterTeam = await createTeam(poster, {
-      club: "AS Romainville",
-      name: "U9",
-      category: "U9",
-    });
-    const opponentTeam = await createTeam(opponent, {
-      club: "FC Les Lilas",
-      name: "U9",
-      category: "U9",
-    });
-    const matched = await postAnnouncement(poster, posterTeam);
+    const poster = await createSceneCoach(api);
+    const opponent = await createSceneCoach(api, "Alice", "Moreau");
+    // An announcement notifies every coach of its sport, and no test login has a street team.
+    const posterTeam = await createSceneTeam(poster, { sport: "street" });
+    const opponentTeam = await createSceneTeam(opponent, { sport: "street", club: AWAY_CLUB });
+    const matched = await postAnnouncement(poster, posterTeam, getMorningSlot(7));
     const interest = await showInterest(opponent, opponentTeam, matched.id);
     await poster.request("POST", `/interests/${interest.id}/accept`);
-    const withdrawn = await postAnnouncement(opponent, opponentTeam);
+    const withdrawn = await postAnnouncement(opponent, opponentTeam, getMorningSlot(14));
     await opponent.request("POST", `/announcements/${withdrawn.id}/withdraw`);
 
     const page = await openPhone({ coach: poster, path: `/announcements/${matched.id}` });

@@ -14,8 +14,7 @@ const VIEWPORTS = [
   { width: 320, height: 640 },
   { width: 390, height: 844 },
 ];
-/** The duration of a sheet's spring animation, which no DOM event reports. */
-const ANIMATION_DURATION_MS = 500;
+const IDLE_FRAME_COUNT = 15;
 const AXE_OPTIONS = {
   runOnly: ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"],
   // This rule reads the initials drawn in a decorative crest or avatar as a control's label.
@@ -32,19 +31,40 @@ type Scene = {
 };
 
 async function listAxeViolations(page: Page) {
-  await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
   const { violations } = await page.evaluate<AxeResults>(`axe.run(${JSON.stringify(AXE_OPTIONS)})`);
   return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
 }
 
+/** Waits for the DOM to stop changing, since no event reports the end of a sheet's animation. */
+function waitForIdleDom(page: Page) {
+  return page.evaluate(async (frameCount) => {
+    let remainingFrameCount = frameCount;
+    const observer = new MutationObserver(() => (remainingFrameCount = frameCount));
+    observer.observe(document.body, { attributes: true, childList: true, subtree: true });
+    while (remainingFrameCount-- > 0) await new Promise(requestAnimationFrame);
+    observer.disconnect();
+  }, IDLE_FRAME_COUNT);
+}
+
 async function captureThemes(page: Page, name: string, variant: string) {
+  await waitForIdleDom(page);
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    // Tamagui sets this class once it has rendered the theme.
+    await page.locator(`body.t_${colorScheme}`).waitFor({ state: "attached" });
     const path = `screenshots/${variant}-${colorScheme}/${name}.png`;
     await page.screenshot({ path });
     expect.soft(await listAxeViolations(page), path).toEqual([]);
   }
+}
+
+/** Scrolls the heading `name` to the top of its list, below a margin. */
+export async function scrollToHeading(page: Page, name: string) {
+  await page.getByRole("heading", { name, exact: true }).evaluate((heading) => {
+    heading.style.scrollMarginTop = "16px";
+    heading.scrollIntoView();
+  });
 }
 
 /** Declares a walk through some screens, which runs in each language and at each width. */

@@ -1,32 +1,9 @@
 import { getButton, getText, pressButton, waitForSheetToClose } from "../support/actions";
-import { type Api, createCoach, createTeam } from "../support/api";
-import { addGoal, endMatch, setServerClockOffset } from "../support/liveMatch";
+import { setServerClockOffset } from "../support/api";
+import { addGoal, endMatch } from "../support/liveMatch";
 import { scheduleMatch } from "../support/matches";
 import { defineScene } from "./capture";
-
-const HOME_CLUB = "ES Vitry";
-const AWAY_CLUB = "FC Saint-Dizier";
-const LONG_CLUB = "Entente Sportive Saint-Rémy-en-Bouzemont-Saint-Genest";
-const GROUND = { place: "Stade municipal, Vitry-le-François", lat: 48.7247, lng: 4.5844 };
-const PLAYERS = "Lucas Adam Maël Sacha Lina Ethan Inès Rayan Noah Jade Tiago Jean-Baptiste"
-  .split(" ")
-  .map((name, index) => ({ name, number: index + 1 }));
-
-/** A scene must not change seeded matches, so it plays one between coaches of another region. */
-async function arrangeMatch(api: Api, awayClub: string, awayKitColor: "red" | "blue") {
-  const region = "grand_est";
-  const homeCoach = await createCoach(api, { firstName: "Hugo", lastName: "Lambert", region });
-  const awayCoach = await createCoach(api, { firstName: "Alice", lastName: "Moreau", region });
-  const team = { region, players: PLAYERS, club: HOME_CLUB, kitColor: "blue" } as const;
-  const homeTeam = await createTeam(homeCoach, team, GROUND);
-  const awayTeam = await createTeam(
-    awayCoach,
-    { ...team, club: awayClub, name: "U13 B", kitColor: awayKitColor },
-    GROUND,
-  );
-  const { id } = await scheduleMatch({ homeCoach, awayCoach, homeTeam, awayTeam });
-  return { homeCoach, awayCoach, path: `/matches/${id}` };
-}
+import { AWAY_CLUB, createSceneOpponents, HOME_CLUB, LONG_CLUB } from "./sceneData";
 
 /** Matches the start of `template`, up to its first placeholder. */
 function buildPrefixPattern(template: string) {
@@ -35,9 +12,10 @@ function buildPrefixPattern(template: string) {
 
 defineScene("live match and dispute", async ({ api, strings, openPhone, captureScreen }) => {
   const { live, matches, result } = strings;
-  const { homeCoach, awayCoach, path } = await arrangeMatch(api, AWAY_CLUB, "red");
-  const page = await openPhone({ coach: homeCoach, path });
-  const awayPage = await openPhone({ coach: awayCoach });
+  const opponents = await createSceneOpponents(api);
+  const match = await scheduleMatch(opponents);
+  const page = await openPhone({ coach: opponents.homeCoach, path: `/matches/${match.id}` });
+  const awayPage = await openPhone({ coach: opponents.awayCoach });
   await pressButton(page, matches.start.action);
   await getText(page, live.timeline.emptyTitle).waitFor();
   await captureScreen(page, "live-empty");
@@ -75,6 +53,7 @@ defineScene("live match and dispute", async ({ api, strings, openPhone, captureS
   await getText(awayPage, result.unreported.title).waitFor();
   await captureScreen(awayPage, "result-submit");
   await pressButton(awayPage, buildPrefixPattern(result.submit));
+  await getText(awayPage, result.sent.title).waitFor();
   await captureScreen(awayPage, "result-waiting");
 
   await page.context().setOffline(false);
@@ -99,9 +78,11 @@ defineScene(
   "live match with a long club and the same kit",
   async ({ api, strings, openPhone, captureScreen }) => {
     const { live, matches, result } = strings;
-    const { homeCoach, path } = await arrangeMatch(api, LONG_CLUB, "blue");
+    const opponents = await createSceneOpponents(api, { club: LONG_CLUB, kitColor: "blue" });
+    const match = await scheduleMatch(opponents);
+    const path = `/matches/${match.id}`;
     await setServerClockOffset(api, 30);
-    const page = await openPhone({ coach: homeCoach, path: `${path}/result` });
+    const page = await openPhone({ coach: opponents.homeCoach, path: `${path}/result` });
     await page.getByRole("heading", { name: result.unstarted.title }).waitFor();
     await captureScreen(page, "result-enter-score");
 
@@ -109,6 +90,7 @@ defineScene(
     await pressButton(page, matches.start.action);
     await addGoal(page, LONG_CLUB, live.scorer.ownGoal, strings);
     await pressButton(page, live.pause);
+    await getButton(page, live.resume).waitFor();
     await captureScreen(page, "live-paused");
 
     await page.context().setOffline(true);

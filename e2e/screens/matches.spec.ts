@@ -1,45 +1,42 @@
 import { getText, pressButton, selectOption } from "../support/actions";
-import { createTeam, getParisSlot, PASSWORD } from "../support/api";
-import {
-  createConfirmedMatch,
-  createOpponents,
-  findMatch,
-  scheduleMatch,
-} from "../support/matches";
-import { defineScene } from "./capture";
+import { getParisSlot, PASSWORD, setServerClockOffset } from "../support/api";
+import { createConfirmedMatch, findMatch, scheduleMatch } from "../support/matches";
+import { defineScene, scrollToHeading } from "./capture";
+import { createSceneOpponents, createSceneTeam, getMorningSlot, LONG_CLUB } from "./sceneData";
 
 defineScene(
   "match lists",
   async ({ api, strings: { matches, profile }, openPhone, signInSeededCoach, captureScreen }) => {
     const page = await openPhone({ coach: await signInSeededCoach("karim"), path: "/profile" });
-    await getText(page, matches.upcoming.next).evaluate((heading) => heading.scrollIntoView());
+    await scrollToHeading(page, matches.upcoming.next);
     await captureScreen(page, "upcoming-matches");
 
-    await getText(page, matches.upcoming.latestResults).evaluate((heading) =>
-      heading.scrollIntoView(),
-    );
+    await scrollToHeading(page, matches.upcoming.latestResults);
     await captureScreen(page, "upcoming-latest-results");
 
     await pressButton(page, matches.upcoming.seeAll);
+    await getText(page, matches.history.allTeams).waitFor();
+    await page.getByRole("progressbar").waitFor({ state: "detached" });
     await captureScreen(page, "history");
 
     const livePage = await openPhone({ coach: await signInSeededCoach("awa"), path: "/profile" });
-    await getText(livePage, matches.upcoming.kickoffPassed).scrollIntoViewIfNeeded();
+    await getText(livePage, matches.upcoming.kickoffPassed).waitFor();
     await captureScreen(livePage, "upcoming-in-progress");
 
-    const { homeCoach } = await createOpponents(api);
+    const { homeCoach } = await createSceneOpponents(api);
     const emptyPage = await openPhone({ coach: homeCoach, path: "/profile" });
     await getText(emptyPage, matches.upcoming.emptyTitle).waitFor();
     await captureScreen(emptyPage, "upcoming-empty");
 
     await selectOption(emptyPage, profile.views.history);
+    await getText(emptyPage, matches.history.emptyTitle).waitFor();
     await captureScreen(emptyPage, "history-empty");
   },
 );
 
 defineScene(
   "match detail",
-  async ({ strings: { common, matches }, openPhone, signInSeededCoach, captureScreen }) => {
+  async ({ api, strings: { common, matches }, openPhone, signInSeededCoach, captureScreen }) => {
     const coach = await signInSeededCoach("karim");
     const nextMatch = await findMatch(coach, "upcoming", ({ state }) => state === "scheduled");
     const page = await openPhone({ coach, path: `/matches/${nextMatch.id}` });
@@ -65,16 +62,23 @@ defineScene(
 
     await pressButton(page, matches.shareResult.title);
     await captureScreen(page, "match-share-result");
+
+    await page.goto(`/matches/${crypto.randomUUID()}`);
+    await getText(page, matches.notFound).waitFor();
+    await captureScreen(page, "match-not-found");
+
+    await page.route(`${api.url}/matches/*`, () => undefined);
+    await page.reload();
+    await page.getByRole("progressbar").waitFor();
+    await captureScreen(page, "match-loading");
   },
 );
 
 defineScene("match edge cases", async ({ api, strings: { matches }, openPhone, captureScreen }) => {
-  const opponents = await createOpponents(api);
-  opponents.homeTeam = await createTeam(opponents.homeCoach, {
-    club: "Entente Sportive Saint-Rémy-en-Bouzemont-Saint-Genest",
-  });
+  const opponents = await createSceneOpponents(api);
+  opponents.homeTeam = await createSceneTeam(opponents.homeCoach, { club: LONG_CLUB });
   const playedMatch = await createConfirmedMatch(api, opponents, { homeScore: 12, awayScore: 10 });
-  const nextMatch = await scheduleMatch(opponents, getParisSlot({ days: 2 }));
+  const nextMatch = await scheduleMatch(opponents, getMorningSlot(2));
   const page = await openPhone({ coach: opponents.homeCoach, path: `/matches/${nextMatch.id}` });
   await getText(page, matches.lastMeeting).waitFor();
   await captureScreen(page, "match-before-start");
@@ -83,8 +87,10 @@ defineScene("match edge cases", async ({ api, strings: { matches }, openPhone, c
   await captureScreen(page, "match-offline");
   await page.context().setOffline(false);
 
-  await api.request("POST", "/dev/clock", { offsetSeconds: 3 * 24 * 3600 });
-  await page.reload();
+  // A larger offset would let the cron jobs end the seeded live match.
+  const unstartedMatch = await scheduleMatch(opponents, getParisSlot({ minutes: 30 }));
+  await setServerClockOffset(api, 60);
+  await page.goto(`/matches/${unstartedMatch.id}`);
   await getText(page, matches.enterScore).waitFor();
   await captureScreen(page, "match-after-kickoff");
 

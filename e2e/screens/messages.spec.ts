@@ -1,8 +1,8 @@
 import type { Route } from "@playwright/test";
 
 import { getField, getText, pressButton, waitForSheetToClose } from "../support/actions";
-import { createOpponents } from "../support/matches";
 import { defineScene } from "./capture";
+import { createSceneOpponents } from "./sceneData";
 
 defineScene(
   "conversations",
@@ -38,7 +38,7 @@ defineScene(
 defineScene(
   "first message",
   async ({ api, strings: { common, messages, notifications }, openPhone, captureScreen }) => {
-    const { homeCoach, awayCoach } = await createOpponents(api);
+    const { homeCoach, awayCoach } = await createSceneOpponents(api);
     const page = await openPhone({
       coach: homeCoach,
       path: "/messages",
@@ -64,7 +64,6 @@ defineScene(
     await getText(page, messages.emptyThread).waitFor();
     await captureScreen(page, "thread-empty");
 
-    await awayCoach.request("PUT", `/coaches/${homeCoach.id}/block`);
     await getField(page, messages.composer).fill("Bonjour, un amical samedi ?");
     await pressButton(page, messages.send);
     await getText(page, notifications.prompt.title).waitFor();
@@ -72,6 +71,10 @@ defineScene(
 
     await pressButton(page, notifications.prompt.cancel);
     await waitForSheetToClose(page);
+    await awayCoach.request("PUT", `/coaches/${homeCoach.id}/block`);
+    await getField(page, messages.composer).fill("Ou dimanche matin ?");
+    await pressButton(page, messages.send);
+    await page.getByRole("heading", { name: messages.coachUnavailable }).waitFor();
     await captureScreen(page, "thread-unavailable");
   },
 );

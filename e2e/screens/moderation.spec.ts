@@ -1,14 +1,14 @@
 import { getButton, getText, pressButton, selectOption } from "../support/actions";
-import { getParisSlot } from "../support/api";
-import { createOpponents, scheduleMatch, sendChallenge } from "../support/matches";
+import { scheduleMatch, sendChallenge } from "../support/matches";
 import { defineScene } from "./capture";
+import { createSceneOpponents, getMorningSlot } from "./sceneData";
 
 defineScene(
   "report and block",
   async ({ api, strings: { common, moderation }, openPhone, captureScreen }) => {
-    const opponents = await createOpponents(api);
-    await scheduleMatch(opponents, getParisSlot({ days: 7 }));
-    await sendChallenge(opponents, getParisSlot({ days: 14 }));
+    const opponents = await createSceneOpponents(api);
+    await scheduleMatch(opponents, getMorningSlot(7));
+    await sendChallenge(opponents, getMorningSlot(14));
     const page = await openPhone({
       coach: opponents.homeCoach,
       path: `/conversations/${opponents.awayCoach.id}`,

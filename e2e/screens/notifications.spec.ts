@@ -1,6 +1,6 @@
 import { getText, pressButton } from "../support/actions";
-import { createCoach } from "../support/api";
 import { defineScene } from "./capture";
+import { createSceneCoach } from "./sceneData";
 
 defineScene(
   "notifications",
@@ -20,7 +20,7 @@ defineScene(
     await captureScreen(page, "notification-settings-push-denied");
 
     const newCoachPage = await openPhone({
-      coach: await createCoach(api, { region: "corse" }),
+      coach: await createSceneCoach(api),
       path: "/notifications",
       pushPermission: "undetermined",
     });

@@ -5,8 +5,8 @@ import {
   selectOption,
   waitForSheetToClose,
 } from "../support/actions";
-import { createCoach } from "../support/api";
-import { defineScene } from "./capture";
+import { defineScene, scrollToHeading } from "./capture";
+import { createSceneCoach } from "./sceneData";
 
 defineScene(
   "coach mode",
@@ -36,6 +36,7 @@ defineScene(
     await pressButton(page, search.filters.show.coaches);
     await waitForSheetToClose(page);
     await page.context().setOffline(true);
+    await scrollToHeading(page, search.title);
     await captureScreen(page, "coach-mode-coaches-offline");
 
     await getField(page, search.placeholder).fill("Bondy");
@@ -61,7 +62,7 @@ defineScene(
       await page.getByTestId("ground-dot").waitFor();
     }
 
-    await openProfile("Bouzemont");
+    await openProfile("Villardière");
     await captureScreen(page, "coach-profile-long-name");
 
     await pressButton(page, common.back);
@@ -77,7 +78,7 @@ defineScene(
     await captureScreen(page, "coach-profile-offline");
     await page.context().setOffline(false);
 
-    const coachWithoutTeam = await createCoach(api, { region: "corse" });
+    const coachWithoutTeam = await createSceneCoach(api);
     await page.goto(`/coaches/${coachWithoutTeam.id}`);
     await getText(page, coaches.noTeam.title).waitFor();
     await captureScreen(page, "coach-profile-no-team");

@@ -1,5 +1,4 @@
 import type { PageMatchSummary } from "@amical/api-client";
-import type { Page } from "@playwright/test";
 
 import {
   getButton,
@@ -9,19 +8,13 @@ import {
   selectOption,
   waitForSheetToClose,
 } from "../support/actions";
-import { createCoach, createTeam } from "../support/api";
-import { defineScene } from "./capture";
-
-async function scrollToHeading(page: Page, name: string) {
-  await page
-    .getByRole("heading", { name, exact: true })
-    .evaluate((heading) => heading.scrollIntoView());
-}
+import { defineScene, scrollToHeading } from "./capture";
+import { createSceneCoach, createSceneTeam, LONG_CLUB } from "./sceneData";
 
 defineScene(
   "add a team",
   async ({ api, strings: { common, profile, teams }, openPhone, captureScreen }) => {
-    const page = await openPhone({ coach: await createCoach(api), path: "/profile" });
+    const page = await openPhone({ coach: await createSceneCoach(api), path: "/profile" });
     await selectOption(page, profile.views.teams);
     await getText(page, teams.empty.title).waitFor();
     await captureScreen(page, "teams-empty");
@@ -52,7 +45,7 @@ defineScene(
 defineScene(
   "own teams",
   async ({
-    strings: { profile, statistics, teams },
+    strings: { matches, profile, statistics, teams },
     openPhone,
     signInSeededCoach,
     captureScreen,
@@ -62,7 +55,7 @@ defineScene(
     await captureScreen(page, "teams");
 
     await pressButton(page, /ES Montreuil · U13 A/);
-    await getText(page, statistics.season.recentForm).waitFor();
+    await getText(page, matches.recentForm).waitFor();
     await captureScreen(page, "team-season");
     await scrollToHeading(page, statistics.playingTime.title);
     await captureScreen(page, "team-playing-time");
@@ -98,14 +91,10 @@ defineScene(
 defineScene(
   "team with a long name and no players",
   async ({ api, strings: { statistics }, openPhone, captureScreen }) => {
-    const coach = await createCoach(api);
-    const team = await createTeam(coach, {
-      club: "Entente Sportive Saint-Rémy-en-Bouzemont-Saint-Genest",
-    });
+    const coach = await createSceneCoach(api);
+    const team = await createSceneTeam(coach, { club: LONG_CLUB, players: [] });
     const page = await openPhone({ coach, path: `/teams/${team.id}` });
     await getText(page, statistics.noPlayers.title).waitFor();
     await captureScreen(page, "team-without-players");
-    // The team would otherwise appear in the search results of other scenes.
-    await coach.request("POST", `/teams/${team.id}/archive`);
   },
 );

@@ -14,7 +14,6 @@ import {
   createCoach,
   createTeam,
   getParisSlot,
-  MONTREUIL,
   setServerClockOffset,
   VINCENNES,
 } from "./api";
@@ -49,7 +48,9 @@ export function sendChallenge(
     fromTeamId: homeTeam.id,
     toTeamId: awayTeam.id,
     venue: "our_ground",
-    ...MONTREUIL,
+    place: homeTeam.groundAddress,
+    lat: homeTeam.groundLat,
+    lng: homeTeam.groundLng,
     ...slot,
   } satisfies ChallengeCreation);
 }
