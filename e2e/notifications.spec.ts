@@ -1,4 +1,4 @@
-import { getButton, getText, pressButton, selectOption } from "./support/actions";
+import { getButton, pressButton, selectOption } from "./support/actions";
 import { postAnnouncement } from "./support/announcements";
 import { createCoach, createTeam } from "./support/api";
 import { expect, test } from "./support/fixtures";
@@ -58,6 +58,6 @@ test("the grouped notification opens Match mode with the new announcement", asyn
 
   await pressButton(page, /New announcements/);
 
-  await expect(getText(page, team.club)).toBeVisible();
+  await expect(getButton(page, new RegExp(team.club))).toBeVisible();
   await expect(page).toHaveURL("/");
 });
