@@ -1,4 +1,4 @@
-export { XStack, YStack } from "tamagui";
+export { Theme, XStack, YStack } from "tamagui";
 
 export { Avatar } from "./components/Avatar";
 export { Badge, BadgeRow } from "./components/Badge";

@@ -1,8 +1,12 @@
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 import { YStack } from "tamagui";
 
 import { PitchIllustration, type PitchIllustrationProps } from "../graphics/PitchIllustration";
 import { Text } from "./Text";
+
+/** Below this window height, the spacing shrinks so that the actions need no scrolling. */
+const COMPACT_WINDOW_HEIGHT = 700;
 
 type EmptyStateProps = PitchIllustrationProps & {
   title: string;
@@ -17,8 +21,14 @@ export function EmptyState({
   children,
   ...illustrationProps
 }: EmptyStateProps): ReactNode {
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   return (
-    <YStack alignItems="center" gap="$3" paddingHorizontal="$4" paddingVertical="$8">
+    <YStack
+      alignItems="center"
+      gap={isCompact ? "$2" : "$3"}
+      paddingHorizontal="$4"
+      paddingVertical={isCompact ? "$2" : "$8"}
+    >
       <PitchIllustration {...illustrationProps} />
       <Text
         role="heading"

@@ -1,4 +1,4 @@
-import { Card, Crest, type CrestTeam, Logo, Text, XStack, YStack } from "@amical/ui";
+import { Card, Crest, type CrestTeam, Logo, Text, Theme, XStack, YStack } from "@amical/ui";
 import type { ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -21,15 +21,18 @@ export function InvitationCard({ team, url, ref }: InvitationCardProps): ReactNo
             {t("account.share.card.title")}
           </Text>
         </YStack>
-        <Card rotate="-3deg" marginVertical="$1" paddingHorizontal="$1" borderWidth={0}>
-          <XStack gap="$1">
-            <TeamColumn team={team} label={team.club} />
-            <Text variant="figure" marginTop="$3" color="$colorSecondary">
-              {t("account.share.card.versus")}
-            </Text>
-            <TeamColumn team={null} label={t("account.share.card.opponent")} />
-          </XStack>
-        </Card>
+        {/* The shared image is the same in both themes. */}
+        <Theme name="light">
+          <Card rotate="-3deg" marginVertical="$1" paddingHorizontal="$1" borderWidth={0}>
+            <XStack gap="$1">
+              <TeamColumn team={team} label={team.club} />
+              <Text variant="figure" marginTop="$3" color="$colorSecondary">
+                {t("account.share.card.versus")}
+              </Text>
+              <TeamColumn team={null} label={t("account.share.card.opponent")} />
+            </XStack>
+          </Card>
+        </Theme>
         <YStack gap="$1">
           <Text variant="caption" color="$white">
             {t("account.share.card.tagline")}
