@@ -1,29 +1,37 @@
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from amical.coaches.models import Coach
 from amical.coaches.schemas import CoachUpdate, OwnCoach
 from amical.core.errors import NotFoundError
 
-
-async def lock_coach(session: AsyncSession, coach_id: UUID) -> Coach:
-    """Serialize the transactions that count or deduplicate rows of the coach `coach_id`."""
-    coach = await session.get(
-        Coach, coach_id, with_for_update={"key_share": True}, populate_existing=True
-    )
-    if coach is None:
-        raise NotFoundError(f"Coach {coach_id} not found")
-    return coach
+_LOCK_COACHES = (
+    select(Coach)
+    .where(Coach.id.in_(bindparam("coach_ids")))
+    .order_by(Coach.id)
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
-async def lock_coaches(session: AsyncSession, *coach_ids: UUID) -> None:
+async def lock_coaches(session: AsyncSession, *coach_ids: UUID) -> dict[UUID, Coach]:
     """Serialize a write between coaches with their blocks, archiving and account deletion.
 
     The rows are locked in id order, so that two such transactions cannot deadlock.
     """
-    for coach_id in sorted(set(coach_ids)):
-        await lock_coach(session, coach_id)
+    result = await session.scalars(_LOCK_COACHES, {"coach_ids": coach_ids})
+    coaches = {coach.id: coach for coach in result}
+    for coach_id in coach_ids:
+        if coach_id not in coaches:
+            raise NotFoundError(f"Coach {coach_id} not found")
+    return coaches
+
+
+async def lock_coach(session: AsyncSession, coach_id: UUID) -> Coach:
+    """Serialize the transactions that count or deduplicate rows of the coach `coach_id`."""
+    return (await lock_coaches(session, coach_id))[coach_id]
 
 
 async def get_own_coach(session: AsyncSession, coach_id: UUID) -> OwnCoach:

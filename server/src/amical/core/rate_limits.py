@@ -10,6 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
 
+from amical.core.columns import fetch_rows
 from amical.core.context import AppContext
 from amical.core.database import Base
 from amical.core.errors import RateLimitedError
@@ -36,8 +37,6 @@ _COUNT_HIT = (
         },
     )
     .returning(RateLimitCounter.hit_count, RateLimitCounter.expires_at)
-    # By default, the ORM reads the parameters of an INSERT as the attributes of a row.
-    .execution_options(dml_strategy="raw")
 )
 
 
@@ -56,10 +55,11 @@ async def consume_rate_limit(
     session: AsyncSession, limit: RateLimit, subject: str, now: datetime
 ) -> None:
     """Count one hit for `subject`, or raise `RateLimitedError` past `limit.max_hits`."""
-    result = await session.execute(
-        _COUNT_HIT, {"key": limit.build_key(subject), "window_end": now + limit.window, "now": now}
+    [(hit_count, expires_at)] = await fetch_rows(
+        session,
+        _COUNT_HIT,
+        {"key": limit.build_key(subject), "window_end": now + limit.window, "now": now},
     )
-    hit_count, expires_at = result.one()
     if hit_count > limit.max_hits:
         raise RateLimitedError(
             f"{limit.name} is limited to {limit.max_hits} in {limit.window.total_seconds():.0f} s",

@@ -8,6 +8,8 @@ from pydantic import BaseModel
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from amical.core.columns import fetch_rows
+
 EVENT_CHANNEL = "amical_events"
 # A NOTIFY payload must stay under 8,000 bytes, and one id takes 39.
 MAX_RECIPIENTS_PER_EVENT = 150
@@ -43,4 +45,4 @@ async def publish_event(
     for start_index in range(0, len(recipient_ids), MAX_RECIPIENTS_PER_EVENT):
         batch = recipient_ids[start_index : start_index + MAX_RECIPIENTS_PER_EVENT]
         event = Event(type=event_type, subject_id=subject_id, recipient_ids=batch)
-        await session.execute(_NOTIFY, {"payload": event.model_dump_json()})
+        await fetch_rows(session, _NOTIFY, {"payload": event.model_dump_json()})

@@ -21,7 +21,7 @@ from amical.core.columns import (
 from amical.core.schemas import ResponseModel
 from amical.matches.access import build_not_found_error
 from amical.matches.duplicates import has_duplicate
-from amical.matches.models import Goal, Match, MatchState, MatchTeam, Side
+from amical.matches.models import IN_PROGRESS_STATES, Goal, Match, MatchState, MatchTeam, Side
 from amical.matches.schemas import MatchDetail, MatchGoal, MatchPlayer, MatchSummary, StoredGoal
 from amical.matches.summaries import (
     OPPONENT_TEAM,
@@ -110,6 +110,9 @@ async def get_match_detail(
 async def _find_last_meeting(
     session: AsyncSession, match: MatchRow, now: datetime
 ) -> MatchSummary | None:
+    # Each goal loads the detail for both coaches, and the live screen shows no last meeting.
+    if match.state in IN_PROGRESS_STATES:
+        return None
     parameters = {
         "coach_id": match.own_team.coach_id,
         "team_id": match.own_team.id,

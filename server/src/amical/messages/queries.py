@@ -136,16 +136,16 @@ async def list_messages(
 
 
 async def get_message(session: AsyncSession, message_id: UUID) -> ChatMessage:
-    item = await session.scalar(_SELECT_MESSAGE_BY_ID, {"message_id": message_id})
-    if item is None:
+    parameters = {"message_id": message_id}
+    messages = await fetch_items(session, ChatMessage, _SELECT_MESSAGE_BY_ID, parameters)
+    if not messages:
         raise NotFoundError(f"Message {message_id} not found")
-    return ChatMessage.model_validate_json(item)
+    return messages[0]
 
 
 async def find_sent_message(
     session: AsyncSession, sender_id: UUID, client_id: UUID
 ) -> ChatMessage | None:
-    item = await session.scalar(
-        _SELECT_MESSAGE_BY_CLIENT_ID, {"sender_id": sender_id, "client_id": client_id}
-    )
-    return None if item is None else ChatMessage.model_validate_json(item)
+    parameters = {"sender_id": sender_id, "client_id": client_id}
+    messages = await fetch_items(session, ChatMessage, _SELECT_MESSAGE_BY_CLIENT_ID, parameters)
+    return messages[0] if messages else None

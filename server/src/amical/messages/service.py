@@ -5,10 +5,9 @@ from sqlalchemy import func, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from amical.coaches.models import Coach
 from amical.coaches.service import lock_coaches
 from amical.coaches.visibility import get_visible_coach
-from amical.core.columns import list_schema_columns
+from amical.core.columns import fetch_rows, list_schema_columns
 from amical.core.errors import InvalidFieldError
 from amical.core.rate_limits import RateLimit, consume_rate_limit
 from amical.events.service import EventType, publish_event
@@ -41,7 +40,7 @@ async def send_message(
     """Store and deliver a message. A repeated `body.client_id` only returns the stored one."""
     if body.recipient_id == sender_id:
         raise InvalidFieldError("recipientId", "recipientId must differ from the sender's id")
-    await lock_coaches(session, sender_id, body.recipient_id)
+    coaches = await lock_coaches(session, sender_id, body.recipient_id)
     if stored_message := await find_sent_message(session, sender_id, body.client_id):
         return stored_message
     await get_visible_coach(session, sender_id, body.recipient_id)
@@ -49,14 +48,13 @@ async def send_message(
 
     message = await _insert_message(session, sender_id, body, now)
     await publish_event(session, EventType.MESSAGE_NEW, message.id, [body.recipient_id, sender_id])
-    sender = await session.get_one(Coach, sender_id)
     await create_notification(
         session,
         NotificationKind.MESSAGE_RECEIVED,
         recipient_id=body.recipient_id,
         subject_id=sender_id,
         actor_id=sender_id,
-        actor_name=sender.full_name,
+        actor_name=coaches[sender_id].full_name,
         now=now,
     )
     return message
@@ -89,13 +87,13 @@ async def _insert_message(
 ) -> ChatMessage:
     """Append a message to the conversation of the two coaches, which the first one creates."""
     first_id, second_id = sorted([sender_id, body.recipient_id])
-    conversations = await session.execute(
+    [(conversation_id, created_at)] = await fetch_rows(
+        session,
         _UPSERT_CONVERSATION,
         {"first_coach_id": first_id, "second_coach_id": second_id, "last_message_at": now},
     )
-    conversation_id, created_at = conversations.one()
     columns = {"conversation_id": conversation_id, "sender_id": sender_id, "created_at": created_at}
-    messages = await session.execute(
-        _INSERT_MESSAGE, columns | body.model_dump(include=set(MessageInput.model_fields))
+    [message] = await fetch_rows(
+        session, _INSERT_MESSAGE, columns | body.model_dump(include=set(MessageInput.model_fields))
     )
-    return ChatMessage.model_validate(messages.one())
+    return ChatMessage.model_validate(message)

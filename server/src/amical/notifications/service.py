@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from amical.coaches.models import Coach
 from amical.coaches.visibility import build_unblocked_filter, build_visible_coach_filter
+from amical.core.columns import fetch_rows
 from amical.events.service import EventType, publish_event
 from amical.notifications.models import IS_UNREAD_MESSAGE, Notification, NotificationKind
 from amical.outbox.service import enqueue_job
@@ -59,9 +60,11 @@ async def create_notification(
 ) -> None:
     """Notify `recipient_id` of an action of `actor_id`, unless either blocks the other."""
     coach_ids = {"recipient_id": recipient_id, "actor_id": actor_id}
-    if not await session.scalar(_SELECT_IS_UNBLOCKED, coach_ids):
+    [(is_unblocked,)] = await fetch_rows(session, _SELECT_IS_UNBLOCKED, coach_ids)
+    if not is_unblocked:
         return
-    result = await session.execute(
+    [(notification_id,)] = await fetch_rows(
+        session,
         _UPSERT,
         {
             **coach_ids,
@@ -73,7 +76,6 @@ async def create_notification(
             "pending_push_count": 1,
         },
     )
-    notification_id = result.scalar_one()
     # Two jobs, so that the retry of a mail sends no second push.
     enqueue_job(session, SEND_PUSH_JOB, notification_id)
     if kind in MAILED_KINDS:
