@@ -7,7 +7,7 @@ import { type Api, signIn } from "./support/api";
 import { expect, type PhoneOptions, test } from "./support/fixtures";
 import { waitForPersistedText } from "./support/messages";
 
-const FEED_URL = /\/announcements\?/;
+const FEED_URL = /(?<!\/me)\/announcements\?/;
 const ANNOUNCEMENT_COUNT = 1000;
 const PAGE_SIZE = 50;
 
