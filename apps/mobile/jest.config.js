@@ -22,6 +22,8 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/src", "<rootDir>/../../packages", "<rootDir>/../../locales"],
+    // Tests start on a fixed Monday, so that their results do not depend on the day of the run.
+    fakeTimers: { enableGlobally: true, now: Date.parse("2027-01-11T10:00") },
     resolver: "react-native-worklets/jest/resolver.js",
     setupFilesAfterEnv: ["<rootDir>/tests/setup.ts"],
     transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
