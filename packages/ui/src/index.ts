@@ -1,4 +1,4 @@
-export { Theme, XStack, YStack } from "tamagui";
+export { XStack, YStack } from "tamagui";
 
 export { Avatar } from "./components/Avatar";
 export { Badge, BadgeRow } from "./components/Badge";

@@ -1,4 +1,4 @@
-import { Card, Crest, type CrestTeam, Logo, Text, Theme, XStack, YStack } from "@amical/ui";
+import { Card, Crest, type CrestTeam, Logo, Text, XStack, YStack } from "@amical/ui";
 import type { ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -22,17 +22,21 @@ export function InvitationCard({ team, url, ref }: InvitationCardProps): ReactNo
           </Text>
         </YStack>
         {/* The shared image is the same in both themes. */}
-        <Theme name="light">
-          <Card rotate="-3deg" marginVertical="$1" paddingHorizontal="$1" borderWidth={0}>
-            <XStack gap="$1">
-              <TeamColumn team={team} label={team.club} />
-              <Text variant="figure" marginTop="$3" color="$colorSecondary">
-                {t("account.share.card.versus")}
-              </Text>
-              <TeamColumn team={null} label={t("account.share.card.opponent")} />
-            </XStack>
-          </Card>
-        </Theme>
+        <Card
+          rotate="-3deg"
+          marginVertical="$1"
+          paddingHorizontal="$1"
+          borderWidth={0}
+          backgroundColor="$white"
+        >
+          <XStack gap="$1">
+            <TeamColumn team={team} label={team.club} />
+            <Text variant="figure" marginTop="$3" color="$pitch">
+              {t("account.share.card.versus")}
+            </Text>
+            <TeamColumn team={null} label={t("account.share.card.opponent")} />
+          </XStack>
+        </Card>
         <YStack gap="$1">
           <Text variant="caption" color="$white">
             {t("account.share.card.tagline")}
@@ -50,7 +54,7 @@ function TeamColumn({ team, label }: { team: CrestTeam | null; label: string }):
   return (
     <YStack flex={1} alignItems="center" gap="$2">
       <Crest team={team} size={56} />
-      <Text variant="label" textAlign="center" numberOfLines={2} maxWidth="100%">
+      <Text variant="label" color="$onAccent" textAlign="center" numberOfLines={2} maxWidth="100%">
         {label}
       </Text>
     </YStack>
